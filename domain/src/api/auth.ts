@@ -1,0 +1,60 @@
+import {z} from 'zod';
+
+import {MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH} from '../limits';
+import {type Business, currencySchema} from './businesses';
+import {createTextSchema, emailSchema, nameSchema} from './fields';
+import type {User} from './users';
+
+const MAX_TOKEN_LENGTH = 500;
+
+const passwordTextSchema = z
+  .string()
+  .normalize('NFKC')
+  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
+
+export const currentPasswordSchema = passwordTextSchema.min(
+  1,
+  'Enter your password',
+);
+
+export const newPasswordSchema = passwordTextSchema.min(
+  MIN_PASSWORD_LENGTH,
+  `Use at least ${MIN_PASSWORD_LENGTH} characters`,
+);
+
+export const loginSchema = z.strictObject({
+  email: emailSchema,
+  password: currentPasswordSchema,
+});
+
+/** The body of `POST /auth/refresh` and `POST /auth/logout`. */
+export const refreshTokenSchema = z.strictObject({
+  refreshToken: z.string().min(1).max(MAX_TOKEN_LENGTH),
+});
+
+export const createBusinessSchema = z.strictObject({
+  setupCode: createTextSchema(MAX_TOKEN_LENGTH).min(1, 'Enter the setup code'),
+  name: nameSchema,
+  currency: currencySchema,
+  admin: z.strictObject({
+    email: emailSchema,
+    password: newPasswordSchema,
+    displayName: nameSchema,
+  }),
+});
+
+export type LoginInput = z.output<typeof loginSchema>;
+export type CreateBusinessInput = z.output<typeof createBusinessSchema>;
+
+export interface TokenPair {
+  accessToken: string;
+  refreshToken: string;
+}
+
+/** The response of `GET /me`. */
+export interface Profile {
+  user: User;
+  business: Business;
+}
+
+export type LoginResult = TokenPair & Profile;

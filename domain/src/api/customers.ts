@@ -1,0 +1,48 @@
+import {z} from 'zod';
+
+import {MAX_PHONE_LENGTH} from '../limits';
+import {
+  createNullableTextSchema,
+  createTextSchema,
+  emailSchema,
+  nameSchema,
+  notesSchema,
+  searchSchema,
+} from './fields';
+import {pageQuerySchema} from './pagination';
+
+const phoneSchema = createTextSchema(MAX_PHONE_LENGTH).regex(
+  /^(\D*\d){3}/,
+  'Enter a phone number',
+);
+
+const customerFields = {
+  name: nameSchema,
+  email: createNullableTextSchema(emailSchema),
+  phone: createNullableTextSchema(phoneSchema),
+  notes: notesSchema,
+};
+
+export const createCustomerSchema = z.strictObject({
+  ...customerFields,
+  email: customerFields.email.default(null),
+  phone: customerFields.phone.default(null),
+  notes: customerFields.notes.default(null),
+});
+
+export const updateCustomerSchema = z.strictObject(customerFields).partial();
+
+export const customerListQuerySchema = pageQuerySchema.extend({
+  search: searchSchema.optional(),
+});
+
+export type CreateCustomerInput = z.output<typeof createCustomerSchema>;
+export type UpdateCustomerInput = z.output<typeof updateCustomerSchema>;
+export type CustomerListQuery = z.output<typeof customerListQuerySchema>;
+
+export interface Customer extends CreateCustomerInput {
+  id: string;
+  businessId: string;
+}
+
+export type CustomerContact = Pick<Customer, 'id' | 'name' | 'email' | 'phone'>;

@@ -1,0 +1,24 @@
+export function sumBy<Element>(
+  elements: readonly Element[],
+  getValue: (element: Element) => number,
+): number {
+  return elements.reduce((sum, element) => sum + getValue(element), 0);
+}
+
+/** Equivalent to `Map.groupBy`, which Hermes and Node 20 lack. */
+export function groupBy<Element, Key>(
+  elements: readonly Element[],
+  getKey: (element: Element) => Key,
+): Map<Key, Element[]> {
+  const groups = new Map<Key, Element[]>();
+  for (const element of elements) {
+    const key = getKey(element);
+    const group = groups.get(key);
+    if (group) {
+      group.push(element);
+    } else {
+      groups.set(key, [element]);
+    }
+  }
+  return groups;
+}

@@ -1,0 +1,79 @@
+import {ApiError} from '../api/errors';
+import type {Coupon, Discount} from '../api/promotions';
+import {getEpochMs} from '../time/zones';
+import {type AutomaticDiscountTerms, calculateDiscountAmount} from './totals';
+
+export type PromotionState =
+  'inactive' | 'scheduled' | 'active' | 'expired' | 'used_up';
+
+type CouponLimits = Pick<
+  Coupon,
+  'active' | 'expiresAt' | 'maxUses' | 'usedCount' | 'pendingCount'
+>;
+
+function hasPassed(instant: string | null, now: Date): boolean {
+  return instant !== null && getEpochMs(instant) <= now.getTime();
+}
+
+export function getDiscountState(
+  discount: Discount,
+  now: Date,
+): PromotionState {
+  if (!discount.active) {
+    return 'inactive';
+  }
+  if (hasPassed(discount.endsAt, now)) {
+    return 'expired';
+  }
+  const hasStarted =
+    discount.startsAt === null || hasPassed(discount.startsAt, now);
+  return hasStarted ? 'active' : 'scheduled';
+}
+
+export function getCouponState(
+  coupon: CouponLimits,
+  now: Date,
+): PromotionState {
+  if (!coupon.active) {
+    return 'inactive';
+  }
+  if (hasPassed(coupon.expiresAt, now)) {
+    return 'expired';
+  }
+  const useCount = coupon.usedCount + coupon.pendingCount;
+  return useCount >= (coupon.maxUses ?? Infinity) ? 'used_up' : 'active';
+}
+
+/** Rejects an unknown, inactive, expired or used-up coupon with one message. */
+export function assertCouponRedeemable<Candidate extends CouponLimits>(
+  coupon: Candidate | undefined,
+  now: Date,
+): asserts coupon is Candidate {
+  if (!coupon || getCouponState(coupon, now) !== 'active') {
+    throw new ApiError('coupon_invalid', 'Coupon no longer valid', {
+      field: 'couponCode',
+    });
+  }
+}
+
+/** Returns the active discount that takes the most off `subtotal`; the first one on a tie. */
+export function selectAutomaticDiscount(
+  discounts: readonly Discount[],
+  subtotal: number,
+  now: Date,
+): AutomaticDiscountTerms | null {
+  let bestTerms: AutomaticDiscountTerms | null = null;
+  for (const discount of discounts) {
+    const isApplicable =
+      getDiscountState(discount, now) === 'active' &&
+      subtotal >= discount.minSubtotal;
+    const isLarger =
+      calculateDiscountAmount(subtotal, discount) >
+      calculateDiscountAmount(subtotal, bestTerms);
+    if (isApplicable && isLarger) {
+      const {id, name, type, value, minSubtotal} = discount;
+      bestTerms = {id, name, type, value, minSubtotal};
+    }
+  }
+  return bestTerms;
+}
