@@ -24,6 +24,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   payment_required: 409,
   amount_exceeds_due: 409,
   amount_exceeds_refundable: 409,
+  agreement_required: 409,
   last_admin: 409,
 
   payload_too_large: 413,

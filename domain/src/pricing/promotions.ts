@@ -1,7 +1,12 @@
-import {ApiError} from '../api/errors';
-import type {Coupon, Discount} from '../api/promotions';
+import {ApiError, createInputError} from '../api/errors';
+import type {Affiliate, Coupon, Discount} from '../api/promotions';
 import {getEpochMs} from '../time/zones';
-import {type AutomaticDiscountTerms, calculateDiscountAmount} from './totals';
+import {
+  type AffiliateTerms,
+  type AutomaticDiscountTerms,
+  calculateDiscountAmount,
+  type CouponTerms,
+} from './totals';
 
 export type PromotionState =
   'inactive' | 'scheduled' | 'active' | 'expired' | 'used_up';
@@ -54,6 +59,26 @@ export function assertCouponRedeemable<Candidate extends CouponLimits>(
       field: 'couponCode',
     });
   }
+}
+
+export function assertAffiliateActive(
+  affiliate: Affiliate | undefined,
+): asserts affiliate is Affiliate {
+  if (!affiliate?.active) {
+    throw createInputError('affiliateCode', 'Affiliate code not recognized');
+  }
+}
+
+export function getCouponTerms({id, code, type, value}: Coupon): CouponTerms {
+  return {id, code, type, value};
+}
+
+export function getAffiliateTerms({
+  id,
+  code,
+  commissionPct,
+}: Affiliate): AffiliateTerms {
+  return {id, code, commissionPct};
 }
 
 /** Returns the active discount that takes the most off `subtotal`; the first one on a tie. */

@@ -103,3 +103,11 @@ export function addDaysToBusinessDate(
 ): string {
   return getBusinessDate(getEpochMs(businessDate) + dayCount * DAY_MS, 'UTC');
 }
+
+export function isSameBusinessDate(
+  left: Instant,
+  right: Instant,
+  timezone: string,
+): boolean {
+  return getBusinessDate(left, timezone) === getBusinessDate(right, timezone);
+}

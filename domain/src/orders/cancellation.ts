@@ -1,0 +1,49 @@
+import {assertCanGiveRefund} from '../access/permissions';
+import {createInputError} from '../api/errors';
+import type {CancelOrderInput} from '../api/orderInputs';
+import {formatMoney} from '../money/currency';
+import {appendAdjustment, appendCredit} from './adjustments';
+import {calculateOrderValue, calculateRentPaid} from './balance';
+import type {OrderContext} from './context';
+import {appendHistory} from './history';
+import {assertActionAllowed} from './status';
+import {ALL_ACCOUNTS, refundSurplus} from './surplus';
+import type {OrderRecord} from './types';
+
+/** Reverses the sale and refunds everything except `cancellationFee`. */
+export function cancelOrder(
+  order: OrderRecord,
+  {reason = null, cancellationFee = 0}: CancelOrderInput,
+  context: OrderContext,
+): OrderRecord {
+  if (context.user) {
+    assertCanGiveRefund(context.user);
+  }
+  assertActionAllowed(order, 'cancel');
+  const rentPaid = calculateRentPaid(order);
+  if (cancellationFee > rentPaid) {
+    throw createInputError(
+      'cancellationFee',
+      `The fee can be at most the ${formatMoney(rentPaid, context.currency)} paid.`,
+    );
+  }
+
+  let cancelledOrder = appendCredit(
+    {...order, status: 'cancelled', closedAt: context.now.toISOString()},
+    {kind: 'cancellation', value: calculateOrderValue(order), reason},
+    context,
+  );
+  if (cancellationFee > 0) {
+    cancelledOrder = appendAdjustment(
+      cancelledOrder,
+      {kind: 'cancellation_fee', amount: cancellationFee},
+      context,
+    );
+  }
+  cancelledOrder = appendHistory(
+    cancelledOrder,
+    {type: 'cancelled', detail: reason},
+    context,
+  );
+  return refundSurplus(cancelledOrder, {accounts: ALL_ACCOUNTS}, context);
+}

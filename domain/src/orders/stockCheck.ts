@@ -1,0 +1,233 @@
+/**
+ * The one stock check behind payment, confirmation, edit, extension, swap and
+ * handover. It compares an order before and after a change and checks only
+ * what the change adds, so an order that is already short can still shrink.
+ */
+import {ApiError} from '../api/errors';
+import {
+  calculateAvailableUnits,
+  EMPTY_STOCK,
+  type Interval,
+  type ItemStock,
+  type Reservation,
+} from '../availability/availability';
+import {groupBy, sumBy} from '../collections';
+import {MINUTE_MS} from '../time/constants';
+import {formatDateTime} from '../time/format';
+import {getEpochMs, truncateToMinute} from '../time/zones';
+import type {OrderContext} from './context';
+import {
+  deriveBufferReservations,
+  deriveDowntimeReservation,
+  deriveRentalReservations,
+  listNewDowntimeReturns,
+} from './reservations';
+import type {OrderRecord} from './types';
+
+/**
+ * - `period`: the units must be free throughout the interval
+ * - `extension`: the same, for time added after the previous end
+ * - `presence`: the units must be in the store now, whoever else has booked them
+ */
+type DemandType = 'period' | 'extension' | 'presence';
+
+export interface StockDemand extends Interval {
+  type: DemandType;
+  itemId: string;
+  qty: number;
+}
+
+/** The units of one item that an order occupies; `endMs` includes the buffer. */
+type Occupancy = Omit<StockDemand, 'type'>;
+
+function listOccupancies(reservations: readonly Reservation[]): Occupancy[] {
+  return [...groupBy(reservations, ({itemId}) => itemId)].map(
+    ([itemId, group]) => ({
+      itemId,
+      qty: sumBy(group, ({qty}) => qty),
+      startMs: Math.min(...group.map(({startMs}) => startMs)),
+      endMs: Math.max(
+        ...group.map(
+          ({endMs, bufferMinutes}) => endMs + bufferMinutes * MINUTE_MS,
+        ),
+      ),
+    }),
+  );
+}
+
+function listAddedDemands(
+  held: Occupancy | undefined,
+  needed: Occupancy,
+): StockDemand[] {
+  const isCoveredInPart =
+    held &&
+    held.qty >= needed.qty &&
+    held.startMs < needed.endMs &&
+    needed.startMs < held.endMs;
+  if (!isCoveredInPart) {
+    return [{...needed, type: 'period'}];
+  }
+  const demands: StockDemand[] = [];
+  if (needed.startMs < held.startMs) {
+    demands.push({...needed, type: 'period', endMs: held.startMs});
+  }
+  if (needed.endMs > held.endMs) {
+    demands.push({...needed, type: 'extension', startMs: held.endMs});
+  }
+  return demands;
+}
+
+/** Returns the stock that `current` needs beyond what `previous` held. */
+export function listStockDemands(
+  previous: OrderRecord | null,
+  current: OrderRecord,
+  now: Date,
+): StockDemand[] {
+  const replacementItemIds = current.returns
+    .slice(previous?.returns.length ?? 0)
+    .map(unitReturn => unitReturn.replacementItemId);
+  // A swap hands out other physical units even when the item and the quantity stay the same.
+  const heldOccupancies = listOccupancies(
+    previous ? deriveRentalReservations(previous) : [],
+  ).filter(({itemId}) => !replacementItemIds.includes(itemId));
+  const isHandover =
+    previous?.status === 'confirmed' && current.status === 'out';
+
+  return listOccupancies(deriveRentalReservations(current)).flatMap(needed => {
+    const held = heldOccupancies.find(({itemId}) => itemId === needed.itemId);
+    const presence: StockDemand = {
+      ...needed,
+      type: 'presence',
+      startMs: now.getTime(),
+      endMs: now.getTime(),
+    };
+    return [
+      ...(isHandover ? [presence] : []),
+      ...listAddedDemands(held, needed),
+    ];
+  });
+}
+
+function calculateUnitsForDemand(
+  stock: ItemStock,
+  demand: StockDemand,
+  now: Date,
+): number {
+  if (demand.type !== 'presence') {
+    return calculateAvailableUnits(stock, demand, now);
+  }
+  // A unit that is out is absent even if the clock of the server that recorded it was ahead.
+  const outUnits = sumBy(
+    stock.reservations.filter(({state}) => state === 'out'),
+    ({qty}) => qty,
+  );
+  const downtimes = stock.reservations.filter(
+    ({state}) => state === 'downtime',
+  );
+  return calculateAvailableUnits(
+    {units: stock.units - outUnits, reservations: downtimes},
+    demand,
+    now,
+  );
+}
+
+/** Returns the first instant of `demand` at which its units are not all free. */
+function findConflictStartMs(
+  stock: ItemStock,
+  demand: StockDemand,
+  now: Date,
+): number {
+  const candidates = stock.reservations
+    .map(({startMs}) => Math.max(startMs, demand.startMs))
+    .concat(demand.startMs)
+    .filter(
+      startMs =>
+        calculateAvailableUnits(stock, {startMs, endMs: startMs}, now) <
+        demand.qty,
+    );
+  return Math.min(...candidates);
+}
+
+function createRefusal(
+  order: OrderRecord,
+  stock: ItemStock,
+  demand: StockDemand,
+  context: OrderContext,
+): ApiError {
+  const {itemId} = demand;
+  const itemName = order.lines.find(line => line.itemId === itemId)?.name;
+  const availableUnits = calculateUnitsForDemand(stock, demand, context.now);
+  const details = {itemId, availableUnits};
+  const scope =
+    demand.type === 'presence' ? 'in the store now' : 'left for these dates';
+  const message = `Only ${availableUnits} of ${itemName} ${scope}.`;
+  if (demand.type !== 'extension') {
+    return new ApiError('insufficient_availability', message, details);
+  }
+  const latestEnd = truncateToMinute(
+    calculateLatestEndMs(order, stock, demand, context.now),
+  );
+  return new ApiError(
+    'insufficient_availability',
+    `${message} It can stay out until ${formatDateTime(latestEnd, context.location.timezone)}.`,
+    {...details, latestEndAt: latestEnd.toISOString()},
+  );
+}
+
+/** Returns the latest `endAt` that an unmet extension allows; -Infinity for other demands. */
+function calculateLatestEndMs(
+  order: OrderRecord,
+  stock: ItemStock,
+  demand: StockDemand,
+  now: Date,
+): number {
+  if (demand.type !== 'extension') {
+    return -Infinity;
+  }
+  const bufferMs = demand.endMs - getEpochMs(order.endAt);
+  return findConflictStartMs(stock, demand, now) - bufferMs;
+}
+
+/**
+ * Throws `insufficient_availability` for the most restrictive unmet demand.
+ * `stockByItem` is the stored stock before the change, for the demanded items.
+ */
+export function assertStockAvailable(
+  previous: OrderRecord | null,
+  current: OrderRecord,
+  stockByItem: ReadonlyMap<string, ItemStock>,
+  context: OrderContext,
+): void {
+  const ownReservations = [
+    ...deriveBufferReservations(current),
+    ...listNewDowntimeReturns(previous, current).map(deriveDowntimeReservation),
+  ];
+  let refusal:
+    {stock: ItemStock; demand: StockDemand; latestEndMs: number} | undefined;
+
+  for (const demand of listStockDemands(previous, current, context.now)) {
+    const {units, reservations} = stockByItem.get(demand.itemId) ?? EMPTY_STOCK;
+    const stock = {
+      units,
+      reservations: [
+        ...reservations.filter(({orderId}) => orderId !== current.id),
+        ...ownReservations.filter(({itemId}) => itemId === demand.itemId),
+      ],
+    };
+    if (calculateUnitsForDemand(stock, demand, context.now) >= demand.qty) {
+      continue;
+    }
+    const latestEndMs = calculateLatestEndMs(
+      current,
+      stock,
+      demand,
+      context.now,
+    );
+    if (!refusal || latestEndMs < refusal.latestEndMs) {
+      refusal = {stock, demand, latestEndMs};
+    }
+  }
+  if (refusal) {
+    throw createRefusal(current, refusal.stock, refusal.demand, context);
+  }
+}
