@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent_text">#A5B4FC</color>
+</resources>
