@@ -11,16 +11,14 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 
 beforeEach(() => {
-  jest
-    .mocked(pick)
-    .mockResolvedValue([
-      {
-        uri: 'content://documents/1',
-        name: 'items.csv',
-        size: 512,
-        type: 'text/csv',
-      },
-    ]);
+  jest.mocked(pick).mockResolvedValue([
+    {
+      uri: 'content://documents/1',
+      name: 'items.csv',
+      size: 512,
+      type: 'text/csv',
+    },
+  ]);
 });
 
 it('returns a local copy of the picked file', async () => {

@@ -1,0 +1,6 @@
+import {selectIsOffline} from '../features/connectivitySlice';
+import {useAppSelector} from './storeHooks';
+
+export function useIsOffline(): boolean {
+  return useAppSelector(selectIsOffline);
+}

@@ -1,0 +1,42 @@
+import {createApi} from '@reduxjs/toolkit/query/react';
+
+import {baseQuery} from './baseQuery';
+
+const MAX_CACHE_AGE_ON_MOUNT_SECONDS = 15;
+
+export const TAG_TYPES = [
+  'Affiliate',
+  'Agreement',
+  'ApiKey',
+  'Availability',
+  'CashDrawer',
+  'Category',
+  'Coupon',
+  'Customer',
+  'Discount',
+  'Downtime',
+  'Invitation',
+  'Item',
+  'Location',
+  'MerchantAccount',
+  'Order',
+  'Profile',
+  'Reader',
+  'Receipt',
+  'RejectedOnlineOrder',
+  'Report',
+  'Shortage',
+  'Today',
+  'Transfer',
+  'User',
+] as const;
+
+/** Each resource injects its endpoints from a file of its own. */
+export const api = createApi({
+  baseQuery,
+  tagTypes: TAG_TYPES,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  refetchOnMountOrArgChange: MAX_CACHE_AGE_ON_MOUNT_SECONDS,
+  endpoints: () => ({}),
+});
