@@ -40,16 +40,25 @@ export interface StockDemand extends Interval {
 /** The units of one item that an order occupies; `endMs` includes the buffer. */
 type Occupancy = Omit<StockDemand, 'type'>;
 
-function listOccupancies(reservations: readonly Reservation[]): Occupancy[] {
+/** Unlike `getReleaseMs`, this ignores lateness: overdue time was never checked against other bookings. */
+function getOccupancyEndMs(reservation: Reservation, now: Date): number {
+  const isPastDue = reservation.endMs <= now.getTime();
+  return (
+    reservation.endMs + (isPastDue ? 0 : reservation.bufferMinutes * MINUTE_MS)
+  );
+}
+
+function listOccupancies(
+  reservations: readonly Reservation[],
+  now: Date,
+): Occupancy[] {
   return [...groupBy(reservations, ({itemId}) => itemId)].map(
     ([itemId, group]) => ({
       itemId,
       qty: sumBy(group, ({qty}) => qty),
       startMs: Math.min(...group.map(({startMs}) => startMs)),
       endMs: Math.max(
-        ...group.map(
-          ({endMs, bufferMinutes}) => endMs + bufferMinutes * MINUTE_MS,
-        ),
+        ...group.map(reservation => getOccupancyEndMs(reservation, now)),
       ),
     }),
   );
@@ -89,23 +98,26 @@ export function listStockDemands(
   // A swap hands out other physical units even when the item and the quantity stay the same.
   const heldOccupancies = listOccupancies(
     previous ? deriveRentalReservations(previous) : [],
+    now,
   ).filter(({itemId}) => !replacementItemIds.includes(itemId));
   const isHandover =
     previous?.status === 'confirmed' && current.status === 'out';
 
-  return listOccupancies(deriveRentalReservations(current)).flatMap(needed => {
-    const held = heldOccupancies.find(({itemId}) => itemId === needed.itemId);
-    const presence: StockDemand = {
-      ...needed,
-      type: 'presence',
-      startMs: now.getTime(),
-      endMs: now.getTime(),
-    };
-    return [
-      ...(isHandover ? [presence] : []),
-      ...listAddedDemands(held, needed),
-    ];
-  });
+  return listOccupancies(deriveRentalReservations(current), now).flatMap(
+    needed => {
+      const held = heldOccupancies.find(({itemId}) => itemId === needed.itemId);
+      const presence: StockDemand = {
+        ...needed,
+        type: 'presence',
+        startMs: now.getTime(),
+        endMs: now.getTime(),
+      };
+      return [
+        ...(isHandover ? [presence] : []),
+        ...listAddedDemands(held, needed),
+      ];
+    },
+  );
 }
 
 function calculateUnitsForDemand(

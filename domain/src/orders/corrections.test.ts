@@ -1,0 +1,64 @@
+import {describe, expect, it} from 'vitest';
+
+import {
+  checkInAtHour,
+  createConfirmedOrder,
+  createContext,
+  createOutOrder,
+} from '../../test/orderFixtures';
+import {calculateOrderBalance} from './balance';
+import {addDamageFee, voidPayment, writeOffBalance} from './corrections';
+import {deriveLedgerEntries} from './ledger';
+
+const voidFirstPayment = (order, hours) =>
+  voidPayment(order, {paymentId: order.payments[0].id}, createContext({hours}));
+
+describe('voiding a payment', () => {
+  const order = createConfirmedOrder({item: {depositAmount: 5000}});
+
+  it('makes the whole tender due again', () => {
+    expect(calculateOrderBalance(voidFirstPayment(order, 1)).amountDue).toBe(
+      7000,
+    );
+  });
+
+  it('is refused a second time', () => {
+    expect(() => voidFirstPayment(voidFirstPayment(order, 1), 2)).toThrow(
+      'can be voided',
+    );
+  });
+
+  it('is refused on a later day', () => {
+    expect(() => voidFirstPayment(order, 24)).toThrow('can be voided');
+  });
+});
+
+describe('after the return', () => {
+  const outOrder = createOutOrder({location: {taxRatePct: 10}});
+  const damagedOrder = addDamageFee(
+    checkInAtHour(outOrder, 24),
+    {amount: 3000, reason: 'Bent wheel'},
+    createContext(),
+  );
+  const deriveWriteOffEntries = order =>
+    deriveLedgerEntries(
+      order,
+      writeOffBalance(order, {reason: 'Unreachable'}, createContext()),
+    );
+
+  it('adds a damage fee as an untaxed balance', () => {
+    expect(calculateOrderBalance(damagedOrder).balanceDue).toBe(3000);
+  });
+
+  it('writes off a damage fee without lowering the tax', () => {
+    expect(deriveWriteOffEntries(damagedOrder)).toMatchObject([
+      {netSales: -3000, tax: 0},
+    ]);
+  });
+
+  it('writes off a late fee with its tax', () => {
+    expect(deriveWriteOffEntries(checkInAtHour(outOrder, 27))).toMatchObject([
+      {netSales: -1500, tax: -150},
+    ]);
+  });
+});

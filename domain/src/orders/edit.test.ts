@@ -1,0 +1,102 @@
+import {expect, it} from 'vitest';
+
+import {
+  applyEdit,
+  checkInAtHour,
+  createConfirmedOrder,
+  createContext,
+  createCoupon,
+  createItem,
+  createOutOrder,
+  getInstant,
+} from '../../test/orderFixtures';
+import {calculateOrderBalance} from './balance';
+import {refundOrder} from './refunds';
+
+const setQuantity = (order, qty) =>
+  applyEdit(order, {lines: [{itemId: 'bike', qty}]});
+
+it('charges nothing to extend five days to seven', () => {
+  const order = applyEdit(createOutOrder({endHours: 5 * 24}), {
+    endAt: getInstant(7 * 24),
+  });
+
+  expect(calculateOrderBalance(order).balanceDue).toBe(0);
+});
+
+it('prices an extension only for the units still out', () => {
+  const partlyReturnedOrder = checkInAtHour(createOutOrder({qty: 4}), 20, {
+    qty: 3,
+  });
+
+  expect(applyEdit(partlyReturnedOrder, {endAt: getInstant(48)}).total).toBe(
+    10000,
+  );
+});
+
+it('uses the stored tiers of an existing line', () => {
+  const items = [createItem({priceTiers: {day: 9900}})];
+
+  expect(
+    applyEdit(createConfirmedOrder(), {
+      items,
+      lines: [{itemId: 'bike', qty: 2}],
+    }).total,
+  ).toBe(4000);
+});
+
+it('does not let a coupon discount grow', () => {
+  expect(
+    setQuantity(createConfirmedOrder({coupon: createCoupon()}), 5)
+      .discountTotal,
+  ).toBe(200);
+});
+
+it('lets a percentage discount shrink', () => {
+  expect(
+    setQuantity(createConfirmedOrder({coupon: createCoupon(), qty: 5}), 1)
+      .discountTotal,
+  ).toBe(200);
+});
+
+it('sends a surplus deposit back', () => {
+  const order = setQuantity(
+    createConfirmedOrder({item: {depositAmount: 5000}, qty: 2}),
+    1,
+  );
+
+  expect(order.payments.at(-1)).toMatchObject({
+    kind: 'deposit_refund',
+    amount: 5000,
+  });
+});
+
+it('refuses to take the value below zero', () => {
+  const order = refundOrder(
+    createConfirmedOrder({qty: 2}),
+    {amount: 3000, reason: 'Goodwill'},
+    createContext(),
+  );
+
+  expect(() => setQuantity(order, 1)).toThrow(
+    'less than what has already been refunded',
+  );
+});
+
+it('refuses a stale version', () => {
+  expect(() => applyEdit(createConfirmedOrder(), {version: 99})).toThrow(
+    'Someone else changed this order.',
+  );
+});
+
+it('refuses to change the lines of an order that is out', () => {
+  expect(() => setQuantity(createOutOrder(), 2)).toThrow(
+    'only the due-back time and the customer can change',
+  );
+});
+
+it('refuses a returned order', () => {
+  expect(() =>
+    applyEdit(checkInAtHour(createOutOrder(), 24), {endAt: getInstant(48)}),
+  ).toThrow('already completed');
+});

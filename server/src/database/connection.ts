@@ -1,0 +1,40 @@
+import {CamelCasePlugin, CompiledQuery, Kysely, MysqlDialect} from 'kysely';
+import mysql, {type Pool} from 'mysql2';
+
+import type {Tables} from './tables';
+
+const CONNECTION_LIMIT = 20;
+
+export type Database = Kysely<Tables>;
+
+export function createPool(databaseUrl: string): Pool {
+  return mysql.createPool({
+    uri: databaseUrl,
+    connectionLimit: CONNECTION_LIMIT,
+    charset: 'utf8mb4_unicode_520_ci',
+    timezone: 'Z',
+    decimalNumbers: true,
+    dateStrings: ['DATE'],
+  });
+}
+
+export function createDatabase(pool: Pool): Database {
+  return new Kysely<Tables>({
+    plugins: [new CamelCasePlugin()],
+    dialect: new MysqlDialect({
+      pool,
+      async onCreateConnection(connection) {
+        // Under REPEATABLE READ, a read after a lock wait would miss the rows that the lock's holder wrote.
+        await connection.executeQuery(
+          CompiledQuery.raw(
+            'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
+          ),
+        );
+        // The driver escapes values with backslashes, which a server-wide NO_BACKSLASH_ESCAPES would defeat.
+        await connection.executeQuery(
+          CompiledQuery.raw("SET SESSION sql_mode = 'TRADITIONAL'"),
+        );
+      },
+    }),
+  });
+}

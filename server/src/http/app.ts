@@ -1,0 +1,72 @@
+import {ApiError} from '@dueback/domain/api/errors';
+import express, {type Express, type Response} from 'express';
+import helmet from 'helmet';
+import {RateLimiterMemory} from 'rate-limiter-flexible';
+
+import type {ServerContext} from '../context';
+import {authorizeRequest} from './authorization';
+import {createErrorHandler} from './errorHandler';
+import {FileDownload, sendFileDownload} from './fileDownload';
+import {readIdempotentRequest} from './idempotentRequest';
+import {readJsonBody, readMultipartBody} from './requestBody';
+import type {Route} from './route';
+
+const RATE_LIMIT_WINDOW_SECONDS = 60;
+
+async function sendResult(response: Response, result: unknown): Promise<void> {
+  if (response.headersSent) {
+    return;
+  }
+  if (result instanceof FileDownload) {
+    await sendFileDownload(response, result);
+  } else if (result === undefined) {
+    response.status(204).end();
+  } else {
+    response.json(result);
+  }
+}
+
+export function createApp(
+  server: ServerContext,
+  routes: readonly Route[],
+): Express {
+  const requestLimiter = new RateLimiterMemory({
+    points: server.config.rateLimitPerMinute,
+    duration: RATE_LIMIT_WINDOW_SECONDS,
+  });
+  const app = express();
+  app.set('etag', false);
+  app.set('trust proxy', ['loopback', 'uniquelocal']);
+  app.use(helmet());
+
+  for (const route of routes) {
+    app[route.method](route.path, async (request, response) => {
+      response.set('Cache-Control', 'no-store');
+      // Authorization comes first, so that no body is buffered for an unknown caller.
+      const caller = await authorizeRequest(
+        server,
+        requestLimiter,
+        route.access,
+        request,
+      );
+      await (route.acceptsFile
+        ? readMultipartBody(request, response)
+        : readJsonBody(request, response));
+      const context = {
+        ...caller,
+        idempotentRequest: readIdempotentRequest(route, request),
+      };
+      response.status(route.successStatus ?? 200);
+      await sendResult(
+        response,
+        await route.invoke(context, request, response),
+      );
+    });
+  }
+
+  app.use(() => {
+    throw new ApiError('not_found', 'No such route.');
+  });
+  app.use(createErrorHandler(server.logger));
+  return app;
+}

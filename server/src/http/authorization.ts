@@ -1,0 +1,38 @@
+import {assertAdmin} from '@dueback/domain/access/permissions';
+import {ApiError} from '@dueback/domain/api/errors';
+import type {Request} from 'express';
+import type {RateLimiterMemory} from 'rate-limiter-flexible';
+
+import type {ServerContext} from '../context';
+import {authenticateAccessToken} from '../modules/auth/authService';
+import {consumeRateLimit} from './rateLimit';
+import type {Access, ContextByAccess} from './route';
+
+function readBearerToken(request: Request): string {
+  const token = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
+  if (!token) {
+    throw new ApiError('unauthenticated', 'Sign in to continue.');
+  }
+  return token;
+}
+
+/** Identifies the caller, counts the request against its rate limit and checks its role. */
+export async function authorizeRequest(
+  server: ServerContext,
+  requestLimiter: RateLimiterMemory,
+  access: Access,
+  request: Request,
+): Promise<ContextByAccess[Access]> {
+  if (access === 'public') {
+    return server;
+  }
+  const context = await authenticateAccessToken(
+    server,
+    readBearerToken(request),
+  );
+  await consumeRateLimit(requestLimiter, context.user.id);
+  if (access === 'admin') {
+    assertAdmin(context.user);
+  }
+  return context;
+}

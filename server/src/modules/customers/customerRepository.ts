@@ -1,0 +1,139 @@
+import type {
+  Customer,
+  CustomerContact,
+  CustomerListQuery,
+} from '@dueback/domain/api/customers';
+import type {Page} from '@dueback/domain/api/pagination';
+import {
+  listCustomerSearchTerms,
+  listSearchPrefixes,
+} from '@dueback/domain/customers/searchTerms';
+import type {SelectQueryBuilder} from 'kysely';
+
+import type {BusinessScope} from '../../context';
+import {NAME_ORDER, selectPage} from '../../database/pagination';
+import type {Tables} from '../../database/tables';
+import {escapeLikePattern} from '../../database/values';
+
+function selectCustomers({
+  database,
+  businessId,
+}: BusinessScope): SelectQueryBuilder<Tables, 'customers', Customer> {
+  return database
+    .selectFrom('customers')
+    .select(['id', 'businessId', 'name', 'email', 'phone', 'notes'])
+    .where('businessId', '=', businessId)
+    .where('erasedAt', 'is', null);
+}
+
+/** Returns a subquery for the ids of the customers that match `search`. */
+export function selectMatchingCustomerIds(
+  {database, businessId}: BusinessScope,
+  search: string,
+): SelectQueryBuilder<Tables, 'customerSearchTerms', {customerId: string}> {
+  // No term is empty, so a search without letters or digits matches nobody.
+  const [firstPattern = '', ...otherPatterns] = listSearchPrefixes(search).map(
+    prefix => `${escapeLikePattern(prefix)}%`,
+  );
+  const termQuery = database
+    .selectFrom('customerSearchTerms')
+    .select('customerId')
+    .where('businessId', '=', businessId);
+  return otherPatterns.reduce(
+    (query, pattern) =>
+      query.where('customerId', 'in', termQuery.where('term', 'like', pattern)),
+    termQuery.where('term', 'like', firstPattern),
+  );
+}
+
+export function selectCustomerPage(
+  scope: BusinessScope,
+  filter: CustomerListQuery,
+): Promise<Page<Customer>> {
+  let query = selectCustomers(scope);
+  if (filter.search) {
+    query = query.where(
+      'id',
+      'in',
+      selectMatchingCustomerIds(scope, filter.search),
+    );
+  }
+  return selectPage(query, filter, NAME_ORDER);
+}
+
+export function findCustomer(
+  scope: BusinessScope,
+  id: string,
+): Promise<Customer | undefined> {
+  return selectCustomers(scope).where('id', '=', id).executeTakeFirst();
+}
+
+export function lockCustomer(
+  scope: BusinessScope,
+  id: string,
+): Promise<Customer | undefined> {
+  return selectCustomers(scope)
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+/** Also finds an erased customer, whose orders remain. */
+export function findCustomerContact(
+  {database, businessId}: BusinessScope,
+  id: string,
+): Promise<CustomerContact | undefined> {
+  return database
+    .selectFrom('customers')
+    .select(['id', 'name', 'email', 'phone'])
+    .where('businessId', '=', businessId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+}
+
+async function insertSearchTerms(
+  {database, businessId}: BusinessScope,
+  customers: readonly Customer[],
+): Promise<void> {
+  const rows = customers.flatMap(customer =>
+    listCustomerSearchTerms(customer).map(term => ({
+      businessId,
+      term,
+      customerId: customer.id,
+    })),
+  );
+  if (rows.length > 0) {
+    await database.insertInto('customerSearchTerms').values(rows).execute();
+  }
+}
+
+/** `customers` must not be empty. */
+export async function insertCustomers(
+  transaction: BusinessScope,
+  customers: readonly Customer[],
+): Promise<void> {
+  await transaction.database
+    .insertInto('customers')
+    .values(customers)
+    .execute();
+  await insertSearchTerms(transaction, customers);
+}
+
+export async function updateCustomerRow(
+  transaction: BusinessScope,
+  customer: Customer,
+): Promise<void> {
+  const {database, businessId} = transaction;
+  await database
+    .updateTable('customers')
+    .set(customer)
+    .where('businessId', '=', businessId)
+    .where('id', '=', customer.id)
+    .execute();
+  await database
+    .deleteFrom('customerSearchTerms')
+    .where('businessId', '=', businessId)
+    .where('customerId', '=', customer.id)
+    .execute();
+  await insertSearchTerms(transaction, [customer]);
+}

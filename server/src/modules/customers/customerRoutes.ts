@@ -1,0 +1,44 @@
+import {
+  createCustomerSchema,
+  customerListQuerySchema,
+  updateCustomerSchema,
+} from '@dueback/domain/api/customers';
+
+import {defineRoute, type Route} from '../../http/route';
+import {selectCustomerPage} from './customerRepository';
+import {
+  createCustomer,
+  requireCustomer,
+  updateCustomer,
+} from './customerService';
+
+export const customerRoutes: Route[] = [
+  defineRoute({
+    method: 'get',
+    path: '/customers',
+    access: 'staff',
+    querySchema: customerListQuerySchema,
+    handle: ({context, query}) => selectCustomerPage(context, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/customers/:id',
+    access: 'staff',
+    handle: ({context, id}) => requireCustomer(context, id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/customers',
+    access: 'staff',
+    bodySchema: createCustomerSchema,
+    successStatus: 201,
+    handle: ({context, body}) => createCustomer(context, body),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/customers/:id',
+    access: 'staff',
+    bodySchema: updateCustomerSchema,
+    handle: ({context, id, body}) => updateCustomer(context, id, body),
+  }),
+];

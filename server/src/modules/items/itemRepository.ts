@@ -1,0 +1,153 @@
+import type {
+  CreateItemInput,
+  Item,
+  ItemListQuery,
+  UpdateItemInput,
+} from '@dueback/domain/api/catalogue';
+import type {Page} from '@dueback/domain/api/pagination';
+import type {RentableItem} from '@dueback/domain/orders/lines';
+import {resolvePriceTiers} from '@dueback/domain/pricing/unitPrice';
+import type {Selectable} from 'kysely';
+
+import type {BusinessScope} from '../../context';
+import {NAME_ORDER, selectPage} from '../../database/pagination';
+import type {Tables} from '../../database/tables';
+import {escapeLikePattern} from '../../database/values';
+import {rejectDuplicate} from '../../database/writes';
+import {findStockEntriesByItem} from '../stock/stockRepository';
+import {findPriceTiersByItem} from './priceTierRepository';
+
+const DUPLICATE_SKU_MESSAGE = 'Another item already has this SKU.';
+
+async function attachTiersAndStock(
+  scope: BusinessScope,
+  rows: Selectable<Tables['items']>[],
+  locationId?: string,
+): Promise<Item[]> {
+  if (rows.length === 0) {
+    return [];
+  }
+  const itemIds = rows.map(row => row.id);
+  const [tiersByItem, stockByItem] = await Promise.all([
+    findPriceTiersByItem(scope, itemIds, locationId),
+    findStockEntriesByItem(scope, itemIds, locationId),
+  ]);
+  return rows.map(row => ({
+    ...row,
+    active: Boolean(row.active),
+    priceTiers: tiersByItem.get(row.id) ?? [],
+    stock: stockByItem.get(row.id) ?? [],
+  }));
+}
+
+export async function selectItemPage(
+  scope: BusinessScope,
+  filter: ItemListQuery,
+): Promise<Page<Item>> {
+  let query = scope.database
+    .selectFrom('items')
+    .selectAll()
+    .where('businessId', '=', scope.businessId);
+  if (!filter.includeInactive) {
+    query = query.where('active', '=', 1);
+  }
+  if (filter.categoryId) {
+    query = query.where('categoryId', '=', filter.categoryId);
+  }
+  if (filter.search) {
+    const pattern = `%${escapeLikePattern(filter.search)}%`;
+    query = query.where(builder =>
+      builder('name', 'like', pattern).or('sku', 'like', pattern),
+    );
+  }
+  const page = await selectPage(query, filter, NAME_ORDER);
+  return {
+    ...page,
+    data: await attachTiersAndStock(scope, page.data, filter.locationId),
+  };
+}
+
+function findItemRows(
+  {database, businessId}: BusinessScope,
+  ids: readonly string[],
+): Promise<Selectable<Tables['items']>[]> {
+  return database
+    .selectFrom('items')
+    .selectAll()
+    .where('businessId', '=', businessId)
+    .where('id', 'in', ids)
+    .execute();
+}
+
+export async function findItem(
+  scope: BusinessScope,
+  id: string,
+): Promise<Item | undefined> {
+  const [item] = await attachTiersAndStock(
+    scope,
+    await findItemRows(scope, [id]),
+  );
+  return item;
+}
+
+export async function findRentableItems(
+  scope: BusinessScope,
+  locationId: string,
+  itemIds: readonly string[],
+): Promise<RentableItem[]> {
+  if (itemIds.length === 0) {
+    return [];
+  }
+  const rows = await findItemRows(scope, itemIds);
+  const tiersByItem = await findPriceTiersByItem(scope, itemIds, locationId);
+  return rows.map(row => ({
+    itemId: row.id,
+    name: row.name,
+    sku: row.sku,
+    depositAmount: row.depositAmount,
+    bufferMinutes: row.bufferMinutes,
+    active: Boolean(row.active),
+    priceTiers: resolvePriceTiers(tiersByItem.get(row.id) ?? [], locationId),
+  }));
+}
+
+export function lockItem(
+  {database, businessId}: BusinessScope,
+  id: string,
+): Promise<{id: string} | undefined> {
+  return database
+    .selectFrom('items')
+    .select('id')
+    .where('businessId', '=', businessId)
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+export async function insertItem(
+  {database, businessId}: BusinessScope,
+  id: string,
+  input: CreateItemInput,
+): Promise<void> {
+  await rejectDuplicate(
+    database
+      .insertInto('items')
+      .values({id, businessId, ...input})
+      .execute(),
+    'sku',
+    DUPLICATE_SKU_MESSAGE,
+  );
+}
+
+export async function updateItemRow(
+  {database, businessId}: BusinessScope,
+  id: string,
+  changes: UpdateItemInput,
+): Promise<void> {
+  const update = database
+    .updateTable('items')
+    .set({...changes, id})
+    .where('businessId', '=', businessId)
+    .where('id', '=', id);
+  await rejectDuplicate(update.execute(), 'sku', DUPLICATE_SKU_MESSAGE);
+}

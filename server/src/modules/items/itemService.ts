@@ -1,0 +1,148 @@
+import {isAdmin} from '@dueback/domain/access/permissions';
+import type {
+  CreateItemInput,
+  Item,
+  ItemListQuery,
+  UpdateItemInput,
+} from '@dueback/domain/api/catalogue';
+import {createInputError, requireFound} from '@dueback/domain/api/errors';
+import type {Page} from '@dueback/domain/api/pagination';
+import {assertValidRentalPeriod} from '@dueback/domain/orders/lines';
+import {
+  calculateUnitPrice,
+  hasPrice,
+  type PriceTier,
+  resolvePriceTiers,
+} from '@dueback/domain/pricing/unitPrice';
+import {calculateRentalDuration} from '@dueback/domain/time/rentalPeriod';
+
+import type {BusinessContext, BusinessScope} from '../../context';
+import {createId} from '../../database/ids';
+import {runTransaction} from '../../database/transaction';
+import {deleteOrDeactivate} from '../../database/writes';
+import {requireCategory} from '../categories/categoryService';
+import {
+  assertLocationsExist,
+  requireLocation,
+} from '../locations/locationService';
+import {calculateItemAvailability} from '../stock/availabilityService';
+import {
+  findItem,
+  insertItem,
+  lockItem,
+  selectItemPage,
+  updateItemRow,
+} from './itemRepository';
+import {replacePriceTiers} from './priceTierRepository';
+
+export async function requireItem(
+  scope: BusinessScope,
+  id: string,
+): Promise<Item> {
+  return requireFound(await findItem(scope, id), 'Item');
+}
+
+/** With a location and a period, each item also has `availableUnits` and `unitPrice`. */
+export async function listItems(
+  context: BusinessContext,
+  query: ItemListQuery,
+): Promise<Page<Item>> {
+  const {locationId, from, to} = query;
+  const location = locationId
+    ? await requireLocation(context, locationId)
+    : undefined;
+  if (!location && context.user && !isAdmin(context.user)) {
+    throw createInputError(
+      'locationId',
+      'locationId: Staff must name one of their locations',
+    );
+  }
+  if (!from && !to) {
+    return selectItemPage(context, query);
+  }
+  if (!location || !from || !to) {
+    throw createInputError(
+      'from',
+      'from: Send locationId, from and to together',
+    );
+  }
+  const period = {startAt: from, endAt: to};
+  assertValidRentalPeriod(period, 'to');
+
+  const page = await selectItemPage(context, query);
+  const availability = await calculateItemAvailability(
+    context,
+    location.id,
+    page.data.map(item => ({
+      itemId: item.id,
+      bufferMinutes: item.bufferMinutes,
+      units: item.stock[0]?.units ?? 0,
+    })),
+    period,
+  );
+  const duration = calculateRentalDuration(from, to, location.timezone);
+  const data = page.data.map((item, index) => {
+    const priceTiers = resolvePriceTiers(item.priceTiers, location.id);
+    return {
+      ...item,
+      availableUnits: availability[index]?.availableUnits,
+      unitPrice: hasPrice(priceTiers)
+        ? calculateUnitPrice(priceTiers, duration)
+        : null,
+    };
+  });
+  return {...page, data};
+}
+
+export async function createItem(
+  scope: BusinessScope,
+  input: CreateItemInput,
+): Promise<Item> {
+  await requireCategory(scope, input.categoryId);
+  const id = createId();
+  await insertItem(scope, id, input);
+  return {
+    id,
+    businessId: scope.businessId,
+    ...input,
+    priceTiers: [],
+    stock: [],
+  };
+}
+
+export async function updateItem(
+  scope: BusinessScope,
+  id: string,
+  input: UpdateItemInput,
+): Promise<Item> {
+  if (input.categoryId) {
+    await requireCategory(scope, input.categoryId);
+  }
+  await updateItemRow(scope, id, input);
+  return requireItem(scope, id);
+}
+
+export async function deleteItem(
+  scope: BusinessScope,
+  id: string,
+): Promise<void> {
+  await requireItem(scope, id);
+  await deleteOrDeactivate(scope, 'items', id);
+}
+
+/** Replaces all of the item's tiers, defaults and overrides alike. */
+export function setPriceTiers(
+  scope: BusinessScope,
+  id: string,
+  tiers: readonly PriceTier[],
+): Promise<Item> {
+  return runTransaction(scope, async transaction => {
+    requireFound(await lockItem(transaction, id), 'Item');
+    await assertLocationsExist(
+      transaction,
+      tiers.flatMap(tier => tier.locationId ?? []),
+    );
+    await replacePriceTiers(transaction, id, tiers);
+    return requireItem(transaction, id);
+  });
+}

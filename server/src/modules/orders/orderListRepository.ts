@@ -1,0 +1,155 @@
+import type {
+  OrderCounts,
+  OrderListQuery,
+  OrderStatusFilter,
+  OrderSummary,
+} from '@dueback/domain/api/orders';
+import type {Page} from '@dueback/domain/api/pagination';
+import {
+  type RawBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
+
+import type {BusinessScope} from '../../context';
+import {selectPage} from '../../database/pagination';
+import type {Tables} from '../../database/tables';
+import {selectMatchingCustomerIds} from '../customers/customerRepository';
+import {convertOrderHeader, ORDER_HEADER_COLUMNS} from './orderRepository';
+
+/** These lists show the next event first; the others show the latest order first. */
+const ASCENDING_FILTERS: (OrderStatusFilter | undefined)[] = [
+  'upcoming',
+  'out',
+  'overdue',
+  'returnable',
+];
+
+/** The SQL form of `getOrderTab`, on indexed columns. */
+function buildStatusCondition(
+  statusFilter: OrderStatusFilter | undefined,
+  now: Date,
+): RawBuilder<SqlBool> {
+  switch (statusFilter) {
+    case 'upcoming':
+      return sql`(list_group = 'upcoming' and (status = 'draft' or end_at > ${now}))`;
+    case 'out':
+      return sql`(list_group = 'out' and list_at > ${now})`;
+    case 'overdue':
+      return sql`(list_group in ('upcoming', 'out') and list_at <= ${now} and status <> 'draft' and end_at <= ${now})`;
+    case 'returnable':
+      return sql`list_group = 'out'`;
+    case 'completed':
+    case 'cancelled':
+      return sql`list_group = ${statusFilter}`;
+    case 'unsettled':
+      return sql`is_unsettled = 1`;
+    case undefined:
+      return sql`list_group <> 'unlisted'`;
+  }
+}
+
+/** A union, because each branch can then use its own index. */
+function selectMatchingOrderIds(
+  scope: BusinessScope,
+  locationId: string,
+  search: string,
+): SelectQueryBuilder<Tables, 'orders', {id: string}> {
+  const orderIds = scope.database
+    .selectFrom('orders')
+    .select('id')
+    .where('locationId', '=', locationId);
+  const textMatches = orderIds
+    .where('customerId', 'in', selectMatchingCustomerIds(scope, search))
+    .union(orderIds.where('externalRef', '=', search));
+  const numberText = /^#?\s*(\d{1,15})$/.exec(search)?.[1];
+  return numberText
+    ? textMatches.union(orderIds.where('number', '=', Number(numberText)))
+    : textMatches;
+}
+
+export async function selectOrderPage(
+  scope: BusinessScope,
+  filter: OrderListQuery,
+  now: Date,
+): Promise<Page<Omit<OrderSummary, 'hasShortage'>>> {
+  const {database, businessId} = scope;
+  let query = database
+    .selectFrom('orders')
+    .leftJoin('customers', 'customers.id', 'orders.customerId')
+    .select(ORDER_HEADER_COLUMNS)
+    .select([
+      'couponId',
+      'affiliateId',
+      'listAt',
+      'lineSummary',
+      'balanceDue',
+      'depositHeld',
+      'depositDue',
+      'amountDue',
+      'refundDue',
+      'refundPending',
+      'customers.name',
+      'customers.email',
+      'customers.phone',
+    ])
+    .where('orders.businessId', '=', businessId)
+    .where('orders.locationId', '=', filter.locationId)
+    .where(buildStatusCondition(filter.statusFilter, now));
+  if (filter.search) {
+    const matches = selectMatchingOrderIds(
+      scope,
+      filter.locationId,
+      filter.search,
+    );
+    query = query.where(
+      'orders.id',
+      'in',
+      database.selectFrom(matches.as('matches')).select('id'),
+    );
+  }
+  if (filter.itemId) {
+    const reservingOrderIds = database
+      .selectFrom('reservations')
+      .select('orderId')
+      .where('locationId', '=', filter.locationId)
+      .where('itemId', '=', filter.itemId)
+      .where('state', 'in', ['booked', 'out']);
+    query = query.where('orders.id', 'in', reservingOrderIds);
+  }
+  const page = await selectPage(query, filter, {
+    column: 'orders.listAt',
+    columnType: 'instant',
+    idColumn: 'orders.id',
+    direction: ASCENDING_FILTERS.includes(filter.statusFilter) ? 'asc' : 'desc',
+    getValue: row => row.listAt,
+  });
+  const data = page.data.map(({listAt, name, email, phone, ...row}) => ({
+    ...row,
+    ...convertOrderHeader(row),
+    customer:
+      row.customerId && name ? {id: row.customerId, name, email, phone} : null,
+  }));
+  return {...page, data};
+}
+
+export function countActiveOrders(
+  {database, businessId}: BusinessScope,
+  locationId: string,
+  now: Date,
+): Promise<OrderCounts> {
+  const countOrders = (statusFilter: OrderStatusFilter): RawBuilder<number> =>
+    sql`coalesce(sum(${buildStatusCondition(statusFilter, now)}), 0)`;
+  return database
+    .selectFrom('orders')
+    .select([
+      countOrders('upcoming').as('upcoming'),
+      countOrders('out').as('out'),
+      countOrders('overdue').as('overdue'),
+    ])
+    .where('businessId', '=', businessId)
+    .where('locationId', '=', locationId)
+    .where('listGroup', 'in', ['upcoming', 'out'])
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,65 @@
+import {requireFound} from '@dueback/domain/api/errors';
+import type {
+  CompletePaymentInput,
+  CreatePaymentInput,
+} from '@dueback/domain/api/orderInputs';
+import type {Order} from '@dueback/domain/api/orders';
+import {voidPayment} from '@dueback/domain/orders/corrections';
+import {
+  cancelManualPayment,
+  completeManualPayment,
+  takePayment,
+} from '@dueback/domain/orders/payments';
+
+import type {StaffContext} from '../../context';
+import {findPaymentOrderId} from '../orders/orderRepository';
+import {changeOrder, type OrderRule} from '../orders/orderService';
+
+async function changePaymentOrder(
+  context: StaffContext,
+  paymentId: string,
+  applyRule: OrderRule<StaffContext>,
+): Promise<Order> {
+  const orderId = requireFound(
+    await findPaymentOrderId(context, paymentId),
+    'Payment',
+  );
+  return changeOrder(context, orderId, applyRule);
+}
+
+export function createPayment(
+  context: StaffContext,
+  input: CreatePaymentInput,
+): Promise<Order> {
+  return changeOrder(context, input.orderId, (order, orderContext) =>
+    takePayment(order, input, orderContext),
+  );
+}
+
+export function completePayment(
+  context: StaffContext,
+  paymentId: string,
+  input: CompletePaymentInput,
+): Promise<Order> {
+  return changePaymentOrder(context, paymentId, (order, orderContext) =>
+    completeManualPayment(order, {...input, paymentId}, orderContext),
+  );
+}
+
+export function cancelPayment(
+  context: StaffContext,
+  paymentId: string,
+): Promise<Order> {
+  return changePaymentOrder(context, paymentId, (order, orderContext) =>
+    cancelManualPayment(order, {paymentId}, orderContext),
+  );
+}
+
+export function voidRecordedPayment(
+  context: StaffContext,
+  paymentId: string,
+): Promise<Order> {
+  return changePaymentOrder(context, paymentId, (order, orderContext) =>
+    voidPayment(order, {paymentId}, orderContext),
+  );
+}

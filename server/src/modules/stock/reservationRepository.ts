@@ -1,0 +1,107 @@
+import type {Reservation} from '@dueback/domain/availability/availability';
+import {groupBy} from '@dueback/domain/collections';
+import {sql, type SqlBool} from 'kysely';
+
+import type {BusinessScope} from '../../context';
+import {createId} from '../../database/ids';
+
+interface ReservationFilter {
+  locationId: string;
+  /** All items when omitted. Must not be empty. */
+  itemIds?: readonly string[];
+  /** Omits reservations that are certain to be released by this instant. */
+  releasedAfter: Date;
+  /** Omits reservations that start after this instant. */
+  startedBy?: Date;
+}
+
+export async function findReservationsByItem(
+  {database, businessId}: BusinessScope,
+  {locationId, itemIds, releasedAfter, startedBy}: ReservationFilter,
+): Promise<Map<string, Reservation[]>> {
+  let query = database
+    .selectFrom('reservations')
+    .select([
+      'itemId',
+      'orderId',
+      'state',
+      'qty',
+      'startAt',
+      'endAt',
+      'bufferMinutes',
+    ])
+    .where('businessId', '=', businessId)
+    .where('locationId', '=', locationId)
+    .where(
+      sql<SqlBool>`(state = 'out' or end_at + interval buffer_minutes minute > ${releasedAfter})`,
+    );
+  if (itemIds) {
+    query = query.where('itemId', 'in', itemIds);
+  }
+  if (startedBy) {
+    query = query.where('startAt', '<=', startedBy);
+  }
+  const rows = await query.execute();
+  const reservations = rows.map(row => ({
+    itemId: row.itemId,
+    orderId: row.orderId,
+    state: row.state,
+    qty: row.qty,
+    startMs: row.startAt.getTime(),
+    endMs: row.endAt.getTime(),
+    bufferMinutes: row.bufferMinutes,
+  }));
+  return groupBy(reservations, reservation => reservation.itemId);
+}
+
+/** Returns the units of each item that one of `orderIds` has booked. `orderIds` must not be empty. */
+export function findBookedItemUnits(
+  {database, businessId}: BusinessScope,
+  orderIds: readonly string[],
+): Promise<{itemId: string; units: number}[]> {
+  return database
+    .selectFrom('reservations')
+    .leftJoin('stock', join =>
+      join
+        .onRef('stock.locationId', '=', 'reservations.locationId')
+        .onRef('stock.itemId', '=', 'reservations.itemId'),
+    )
+    .select([
+      'reservations.itemId',
+      sql<number>`coalesce(stock.units, 0)`.as('units'),
+    ])
+    .distinct()
+    .where('reservations.businessId', '=', businessId)
+    .where('reservations.orderId', 'in', orderIds)
+    .execute();
+}
+
+export async function insertReservations(
+  {database, businessId}: BusinessScope,
+  locationId: string,
+  reservations: readonly (Reservation & {downtimeId?: string})[],
+): Promise<void> {
+  if (reservations.length === 0) {
+    return;
+  }
+  const rows = reservations.map(({startMs, endMs, ...fields}) => ({
+    ...fields,
+    id: createId(),
+    businessId,
+    locationId,
+    startAt: new Date(startMs),
+    endAt: new Date(endMs),
+  }));
+  await database.insertInto('reservations').values(rows).execute();
+}
+
+export async function deleteOrderReservations(
+  {database, businessId}: BusinessScope,
+  orderId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('reservations')
+    .where('businessId', '=', businessId)
+    .where('orderId', '=', orderId)
+    .execute();
+}

@@ -1,0 +1,94 @@
+import type {Item} from '@dueback/domain/api/catalogue';
+import {sql} from 'kysely';
+
+import type {BusinessScope} from '../../context';
+
+type StockEntry = Item['stock'][number];
+
+export interface StockedItem {
+  itemId: string;
+  units: number;
+  bufferMinutes: number;
+}
+
+/** With `locationId`, returns only that location's entries. `itemIds` must not be empty. */
+export async function findStockEntriesByItem(
+  {database, businessId}: BusinessScope,
+  itemIds: readonly string[],
+  locationId?: string,
+): Promise<Map<string, StockEntry[]>> {
+  let query = database
+    .selectFrom('stock')
+    .select(['itemId', 'locationId', 'units'])
+    .where('businessId', '=', businessId)
+    .where('itemId', 'in', itemIds);
+  if (locationId) {
+    query = query.where('locationId', '=', locationId);
+  }
+  const entriesByItem = new Map(
+    itemIds.map((itemId): [string, StockEntry[]] => [itemId, []]),
+  );
+  for (const {itemId, ...entry} of await query.execute()) {
+    entriesByItem.get(itemId)?.push(entry);
+  }
+  return entriesByItem;
+}
+
+/** Returns the active items, or only `itemId`, with their units at `locationId`. */
+export function findStockedItems(
+  {database, businessId}: BusinessScope,
+  locationId: string,
+  itemId?: string,
+): Promise<StockedItem[]> {
+  const query = database
+    .selectFrom('items')
+    .leftJoin('stock', join =>
+      join
+        .onRef('stock.itemId', '=', 'items.id')
+        .on('stock.locationId', '=', locationId),
+    )
+    .select([
+      'items.id as itemId',
+      'items.bufferMinutes',
+      sql<number>`coalesce(stock.units, 0)`.as('units'),
+    ])
+    .where('items.businessId', '=', businessId);
+  return (
+    itemId
+      ? query.where('items.id', '=', itemId)
+      : query.where('items.active', '=', 1)
+  ).execute();
+}
+
+/**
+ * Locks stock rows in item id order. Everything that takes or removes units
+ * holds these locks from its check to its commit. `itemIds` must not be empty.
+ */
+export function lockStockRows(
+  {database, businessId}: BusinessScope,
+  locationId: string,
+  itemIds: readonly string[],
+): Promise<{itemId: string; units: number}[]> {
+  return database
+    .selectFrom('stock')
+    .select(['itemId', 'units'])
+    .where('businessId', '=', businessId)
+    .where('locationId', '=', locationId)
+    .where('itemId', 'in', itemIds)
+    .orderBy('itemId')
+    .forUpdate()
+    .execute();
+}
+
+export async function upsertStock(
+  {database, businessId}: BusinessScope,
+  entries: readonly (StockEntry & {itemId: string})[],
+): Promise<void> {
+  if (entries.length > 0) {
+    await database
+      .insertInto('stock')
+      .values(entries.map(entry => ({businessId, ...entry})))
+      .onDuplicateKeyUpdate({units: sql`values(units)`})
+      .execute();
+  }
+}

@@ -1,0 +1,46 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import type {AddressInfo} from 'node:net';
+
+import {
+  createServerContext,
+  type ServerContext,
+  type ServerDependencies,
+} from './context';
+import {createApp} from './http/app';
+import {JOB_HANDLERS} from './jobs/jobHandlers';
+import {startJobWorker} from './jobs/jobWorker';
+import {ROUTES} from './routes';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+export interface RunningServer {
+  port: number;
+  context: ServerContext;
+  /** Finishes the requests in progress, stops the jobs and closes the database pool. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(
+  dependencies: ServerDependencies,
+): Promise<RunningServer> {
+  const context = await createServerContext(dependencies);
+  const httpServer = createServer(createApp(context, ROUTES));
+  await once(
+    httpServer.listen(context.config.port, context.config.host),
+    'listening',
+  );
+  const jobWorker = startJobWorker(context, JOB_HANDLERS);
+
+  async function stop(): Promise<void> {
+    const timer = setTimeout(
+      () => httpServer.closeAllConnections(),
+      SHUTDOWN_TIMEOUT_MS,
+    );
+    await Promise.all([once(httpServer.close(), 'close'), jobWorker.stop()]);
+    clearTimeout(timer);
+    await context.database.destroy();
+  }
+
+  return {port: (httpServer.address() as AddressInfo).port, context, stop};
+}
