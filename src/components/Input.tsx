@@ -1,4 +1,10 @@
-import {type ReactElement, type ReactNode, type Ref, useState} from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useState,
+} from 'react';
 import {
   type StyleProp,
   TextInput,
@@ -49,12 +55,8 @@ export function Input({
   const [isFocused, setIsFocused] = useState(false);
 
   // Inside an `Overlay`, `value` arrives one commit after the keystroke, which would move the caret.
-  const [text, setText] = useState(value);
-  const [previousValue, setPreviousValue] = useState(value);
-  if (value !== previousValue) {
-    setPreviousValue(value);
-    setText(value);
-  }
+  const [pendingText, setPendingText] = useState<string | null>(null);
+  useEffect(() => setPendingText(null), [pendingText]);
 
   return (
     <View
@@ -74,10 +76,10 @@ export function Input({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         disableFullscreenUI
         {...textInputProps}
-        value={text}
-        onChangeText={newText => {
-          setText(newText);
-          onChangeText(newText);
+        value={pendingText ?? value}
+        onChangeText={text => {
+          setPendingText(text);
+          onChangeText(text);
         }}
         onFocus={event => {
           setIsFocused(true);

@@ -45,7 +45,9 @@ export function SwipeableRow({
 
   function renderActions(): ReactElement {
     return (
-      <View aria-hidden={!isOpen} style={styles.actions}>
+      <View
+        aria-hidden={!isOpen}
+        style={[styles.actions, !isOpen && styles.hidden]}>
         {onEdit && (
           <Button
             label="Edit"
@@ -76,12 +78,16 @@ export function SwipeableRow({
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableClose={() => setIsOpen(false)}
       renderRightActions={renderActions}>
-      {children}
+      <View collapsable={false} style={isOpen && styles.inert}>
+        {children}
+      </View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   actions: {flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.sm},
+  hidden: {opacity: 0},
+  inert: {pointerEvents: 'box-only'},
   action: {minWidth: 80, borderRadius: radii.tile},
 });

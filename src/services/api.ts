@@ -31,6 +31,22 @@ export const TAG_TYPES = [
   'User',
 ] as const;
 
+/** What a change to an order or to stock can make stale. */
+export const ORDER_CHANGE_TAGS = [
+  'Affiliate',
+  'Availability',
+  'CashDrawer',
+  'Coupon',
+  'Customer',
+  'Discount',
+  'Downtime',
+  'Order',
+  'Receipt',
+  'Report',
+  'Shortage',
+  'Today',
+] as const;
+
 /** Each resource injects its endpoints from a file of its own. */
 export const api = createApi({
   baseQuery,

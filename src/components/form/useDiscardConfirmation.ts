@@ -1,4 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useRef} from 'react';
 
 import {useConfirm} from '../../context/ConfirmContext';
 
@@ -15,13 +16,26 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
     });
 }
 
+interface UnsavedChangesGuard {
+  /** Call after a save, before navigating away. */
+  disable(): void;
+}
+
 /** Asks before the user leaves a stack screen while `hasUnsavedChanges`. */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean,
+): UnsavedChangesGuard {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
+  const isDisabledRef = useRef(false);
   usePreventRemove(hasUnsavedChanges, async ({data}) => {
-    if (await confirmDiscard()) {
+    if (isDisabledRef.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });
+  return {
+    disable() {
+      isDisabledRef.current = true;
+    },
+  };
 }

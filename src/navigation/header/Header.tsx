@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -30,6 +31,7 @@ export function Header({
   const insets = useSafeAreaInsets();
   const {isPhone, isWide} = useResponsive();
   const location = useOptionalActiveLocation();
+  const isFocused = useIsFocused();
   const hasDrawerButton = onOpenDrawer !== undefined && !isWide;
   return (
     <View>
@@ -82,7 +84,7 @@ export function Header({
           {!isPhone && <OverflowMenu />}
         </Row>
       </View>
-      <OfflineBanner />
+      {isFocused && <OfflineBanner />}
     </View>
   );
 }
