@@ -1,0 +1,19 @@
+import type {LaunchOptions} from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Uses the installed browser: `CHROMIUM_PATH`, or else the first one on `PATH`. */
+export function getChromiumLaunchOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map(name => which.sync(name, {nothrow: true})).find(
+      Boolean,
+    );
+  if (!executablePath) {
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.',
+    );
+  }
+  return {executablePath, args: ['--disable-gpu', '--disable-quic']};
+}
