@@ -10,6 +10,12 @@ import {ordersMigration} from './migrations/006Orders';
 import {paymentsMigration} from './migrations/007Payments';
 import {ledgerMigration} from './migrations/008Ledger';
 import {reservationsMigration} from './migrations/009Reservations';
+import {terminalMigration} from './migrations/010Terminal';
+import {agreementsMigration} from './migrations/011Agreements';
+import {invitationsMigration} from './migrations/012Invitations';
+import {cashDrawerMigration} from './migrations/013CashDrawer';
+import {storefrontMigration} from './migrations/014Storefront';
+import {transfersMigration} from './migrations/015Transfers';
 
 /** Applied in key order. A released migration is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -22,6 +28,12 @@ const MIGRATIONS: Record<string, Migration> = {
   '007_payments': paymentsMigration,
   '008_ledger': ledgerMigration,
   '009_reservations': reservationsMigration,
+  '010_terminal': terminalMigration,
+  '011_agreements': agreementsMigration,
+  '012_invitations': invitationsMigration,
+  '013_cash_drawer': cashDrawerMigration,
+  '014_storefront': storefrontMigration,
+  '015_transfers': transfersMigration,
 };
 
 /** Applies the pending migrations under a lock, so several instances can start together. */

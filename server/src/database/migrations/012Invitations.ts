@@ -1,0 +1,3 @@
+import {createTablesMigration} from './ddl';
+
+export const invitationsMigration = createTablesMigration({});
