@@ -3,7 +3,7 @@ module.exports = {
   plugins: [
     // zod's ES module build uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
-    ['module:react-native-dotenv', {allowlist: ['API_URL']}],
+    ['module:react-native-dotenv', {allowlist: ['API_URL'], quiet: true}],
     'react-native-worklets/plugin',
   ],
 };
