@@ -43,7 +43,7 @@ export type RootStackParamList = {
   OrderDetail: OrderParams;
   Checkin: OrderParams;
   EditOrder: OrderParams;
-  Agreement: OrderParams & {startAt?: string};
+  Agreement: OrderParams;
   CustomerDetail: {customerId: string};
   Downtime: undefined;
   Transfers: undefined;
