@@ -1,9 +1,25 @@
-import type {Coupon} from '@dueback/domain/api/promotions';
-import type {Selectable} from 'kysely';
+import {requireFound} from '@dueback/domain/api/errors';
+import type {Page} from '@dueback/domain/api/pagination';
+import type {Coupon, PromotionListQuery} from '@dueback/domain/api/promotions';
+import type {Insertable, Selectable} from 'kysely';
 
 import type {BusinessScope} from '../../context';
+import {NAME_ORDER, selectPage} from '../../database/pagination';
 import type {Tables} from '../../database/tables';
-import {formatNullableInstant} from '../../database/values';
+import {
+  escapeLikePattern,
+  formatNullableInstant,
+  parseNullableInstant,
+} from '../../database/values';
+import {rejectDuplicate} from '../../database/writes';
+
+const DUPLICATE_CODE_MESSAGE = 'Another coupon already has this code.';
+
+const CODE_ORDER = {
+  ...NAME_ORDER,
+  column: 'code',
+  getValue: (row: {code: string}): string => row.code,
+};
 
 function mapCouponRow(row: Selectable<Tables['coupons']>): Coupon {
   return {
@@ -11,6 +27,10 @@ function mapCouponRow(row: Selectable<Tables['coupons']>): Coupon {
     expiresAt: formatNullableInstant(row.expiresAt),
     active: Boolean(row.active),
   };
+}
+
+function buildCouponRow(coupon: Coupon): Insertable<Tables['coupons']> {
+  return {...coupon, expiresAt: parseNullableInstant(coupon.expiresAt)};
 }
 
 export async function findCouponByCode(
@@ -36,8 +56,8 @@ export async function lockCoupon(
     .where('businessId', '=', businessId)
     .where('id', '=', id)
     .forUpdate()
-    .executeTakeFirstOrThrow();
-  return mapCouponRow(row);
+    .executeTakeFirst();
+  return mapCouponRow(requireFound(row, 'Coupon'));
 }
 
 export async function updateCouponUseCounts(
@@ -51,4 +71,44 @@ export async function updateCouponUseCounts(
     .where('businessId', '=', businessId)
     .where('id', '=', id)
     .execute();
+}
+
+export async function selectCouponPage(
+  {database, businessId}: BusinessScope,
+  filter: PromotionListQuery,
+): Promise<Page<Coupon>> {
+  let query = database
+    .selectFrom('coupons')
+    .selectAll()
+    .where('businessId', '=', businessId);
+  if (filter.search) {
+    query = query.where(
+      'code',
+      'like',
+      `%${escapeLikePattern(filter.search)}%`,
+    );
+  }
+  const page = await selectPage(query, filter, CODE_ORDER);
+  return {...page, data: page.data.map(mapCouponRow)};
+}
+
+export async function insertCoupon(
+  {database}: BusinessScope,
+  coupon: Coupon,
+): Promise<void> {
+  const insert = database.insertInto('coupons').values(buildCouponRow(coupon));
+  await rejectDuplicate(insert.execute(), 'code', DUPLICATE_CODE_MESSAGE);
+}
+
+/** Writes the use counts too, so the caller must hold the lock of `lockCoupon`. */
+export async function updateCouponRow(
+  {database, businessId}: BusinessScope,
+  coupon: Coupon,
+): Promise<void> {
+  const update = database
+    .updateTable('coupons')
+    .set(buildCouponRow(coupon))
+    .where('businessId', '=', businessId)
+    .where('id', '=', coupon.id);
+  await rejectDuplicate(update.execute(), 'code', DUPLICATE_CODE_MESSAGE);
 }
