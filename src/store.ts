@@ -9,6 +9,8 @@ import {
 import {persistReducer} from 'redux-persist';
 
 import type {DeviceServices, KeyValueStorage} from './device/DeviceServices';
+import {cartSlice} from './features/cartSlice';
+import {catalogueSlice} from './features/catalogueSlice';
 import {connectivitySlice} from './features/connectivitySlice';
 import {drawerBadgesSlice} from './features/drawerBadgesSlice';
 import {preferencesSlice} from './features/preferencesSlice';
@@ -28,6 +30,8 @@ function resetOnSignOut<State>(reducer: Reducer<State>): Reducer<State> {
 
 const reducers = {
   api: api.reducer,
+  cart: resetOnSignOut(cartSlice.reducer),
+  catalogue: resetOnSignOut(catalogueSlice.reducer),
   connectivity: connectivitySlice.reducer,
   drawerBadges: resetOnSignOut(drawerBadgesSlice.reducer),
   preferences: preferencesSlice.reducer,
@@ -37,7 +41,12 @@ const reducers = {
 type Reducers = typeof reducers;
 
 /** Each must be an object of bounded size. */
-const PERSISTED_SLICE_NAMES: (keyof Reducers)[] = ['preferences', 'session'];
+const PERSISTED_SLICE_NAMES: (keyof Reducers)[] = [
+  'cart',
+  'catalogue',
+  'preferences',
+  'session',
+];
 
 export type RootState = {[Name in keyof Reducers]: ReturnType<Reducers[Name]>};
 export type AppDispatch = ThunkDispatch<
