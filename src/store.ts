@@ -13,6 +13,7 @@ import {cartSlice} from './features/cartSlice';
 import {catalogueSlice} from './features/catalogueSlice';
 import {connectivitySlice} from './features/connectivitySlice';
 import {drawerBadgesSlice} from './features/drawerBadgesSlice';
+import {orderCacheSlice} from './features/orderCacheSlice';
 import {preferencesSlice} from './features/preferencesSlice';
 import {sessionSlice, signedOut} from './features/sessionSlice';
 import {api} from './services/api';
@@ -34,6 +35,7 @@ const reducers = {
   catalogue: resetOnSignOut(catalogueSlice.reducer),
   connectivity: connectivitySlice.reducer,
   drawerBadges: resetOnSignOut(drawerBadgesSlice.reducer),
+  orderCache: resetOnSignOut(orderCacheSlice.reducer),
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
 };
@@ -44,6 +46,7 @@ type Reducers = typeof reducers;
 const PERSISTED_SLICE_NAMES: (keyof Reducers)[] = [
   'cart',
   'catalogue',
+  'orderCache',
   'preferences',
   'session',
 ];

@@ -5,9 +5,19 @@ import {fetchAllPages} from './pagination';
 
 export const categoriesApi = api.injectEndpoints({
   endpoints: build => ({
+    /** Ordered by `sort`, then by name. */
     listCategories: build.query<Category[], void>({
-      queryFn: (_argument, queryApi) =>
-        fetchAllPages<Category>({url: '/categories'}, queryApi),
+      async queryFn(_argument, queryApi) {
+        const result = await fetchAllPages<Category>(
+          {url: '/categories'},
+          queryApi,
+        );
+        result.data?.sort(
+          (left, right) =>
+            left.sort - right.sort || left.name.localeCompare(right.name),
+        );
+        return result;
+      },
       providesTags: ['Category'],
     }),
   }),
