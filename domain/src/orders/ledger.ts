@@ -1,5 +1,6 @@
 /** Derives what a change to an order adds to the sales ledger and the tender journal. */
 import {negateAmount} from '../money/arithmetic';
+import type {OrderContext} from './context';
 import {isOutgoingTender} from './tenders';
 import type {Adjustment, AdjustmentKind, OrderRecord, Tender} from './types';
 
@@ -20,10 +21,11 @@ export interface LedgerEntry {
   waivedAmount: number;
 }
 
-/** Money that moved; `amount` is negative when it left the store. */
+/** Money that moved; the amounts are negative when it left the store. */
 export interface TenderEntry {
   tender: Tender;
   amount: number;
+  tipAmount: number;
 }
 
 /** Returns the sale of `minuend` minus the sale of `subtrahend`; null counts as no sale. */
@@ -84,11 +86,26 @@ export function deriveLedgerEntries(
   return [...saleEntries, ...adjustmentEntries];
 }
 
-function getMovedAmount(tender: Tender | undefined): number {
+/** A sale belongs to whoever priced it, even when the reader or a colleague confirms it. */
+export function getLedgerUserId(
+  order: OrderRecord,
+  entry: LedgerEntry,
+  context: OrderContext,
+): string | null {
+  if (entry.kind !== 'sale') {
+    return context.user?.id ?? null;
+  }
+  return order.channel === 'in_store' ? order.createdBy : null;
+}
+
+function getMovedAmount(
+  tender: Tender | undefined,
+  field: 'amount' | 'tipAmount',
+): number {
   if (tender?.status !== 'succeeded') {
     return 0;
   }
-  return isOutgoingTender(tender) ? negateAmount(tender.amount) : tender.amount;
+  return isOutgoingTender(tender) ? negateAmount(tender[field]) : tender[field];
 }
 
 /** A refund that fails after it was accepted gets an offsetting entry, so a past day never changes. */
@@ -97,9 +114,15 @@ export function deriveTenderEntries(
   current: OrderRecord,
 ): TenderEntry[] {
   return current.tenders
-    .map((tender, index) => ({
-      tender,
-      amount: getMovedAmount(tender) - getMovedAmount(previous?.tenders[index]),
-    }))
+    .map((tender, index) => {
+      const getChange = (field: 'amount' | 'tipAmount'): number =>
+        getMovedAmount(tender, field) -
+        getMovedAmount(previous?.tenders[index], field);
+      return {
+        tender,
+        amount: getChange('amount'),
+        tipAmount: getChange('tipAmount'),
+      };
+    })
     .filter(entry => entry.amount !== 0);
 }

@@ -1,6 +1,6 @@
 import {createTablesMigration, ID} from './ddl';
 
-/** Clustered by business date, so a report reads one contiguous range. */
+/** Clustered by business date, so an export reads one contiguous range. */
 const JOURNAL_COLUMNS = `
   id ${ID} NOT NULL,
   business_id ${ID} NOT NULL,
@@ -27,7 +27,8 @@ export const ledgerMigration = createTablesMigration({
     automatic_discount_amount BIGINT NOT NULL,
     coupon_discount_amount BIGINT NOT NULL,
     manual_discount_amount BIGINT NOT NULL,
-    waived_amount BIGINT NOT NULL`,
+    waived_amount BIGINT NOT NULL,
+    KEY by_affiliate (affiliate_id, business_id, business_date, id)`,
 
   tender_entries: `
     ${JOURNAL_COLUMNS},
@@ -39,4 +40,27 @@ export const ledgerMigration = createTablesMigration({
     provider_ref VARCHAR(200),
     cash_count_id ${ID},
     KEY by_cash_count (location_id, processor, cash_count_id, amount)`,
+
+  report_totals: `
+    business_id ${ID} NOT NULL,
+    dimension ENUM('channel', 'tax_rate', 'discount', 'coupon', 'affiliate',
+      'user', 'processor', 'deposit', 'item') NOT NULL,
+    period ENUM('day', 'month') NOT NULL,
+    location_id ${ID} NOT NULL,
+    start_date DATE NOT NULL,
+    group_key ${ID} NOT NULL,
+    order_count BIGINT NOT NULL,
+    net_sales BIGINT NOT NULL,
+    tax BIGINT NOT NULL,
+    commission BIGINT NOT NULL,
+    discount_total BIGINT NOT NULL,
+    discount_amount BIGINT NOT NULL,
+    waived_amount BIGINT NOT NULL,
+    written_off_amount BIGINT NOT NULL,
+    received_amount BIGINT NOT NULL,
+    refunded_amount BIGINT NOT NULL,
+    tip_amount BIGINT NOT NULL,
+    rented_unit_count BIGINT NOT NULL,
+    rented_minutes BIGINT NOT NULL,
+    PRIMARY KEY (business_id, dimension, period, location_id, start_date, group_key)`,
 });

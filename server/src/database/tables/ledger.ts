@@ -1,5 +1,7 @@
 import type {LedgerEntry} from '@dueback/domain/orders/ledger';
 import type {OrderChannel, Tender} from '@dueback/domain/orders/types';
+import type {TotalsPeriod} from '@dueback/domain/reports/dateRanges';
+import type {Dimension, Measures} from '@dueback/domain/reports/measures';
 
 import type {PromotionIdColumns} from './orders';
 
@@ -25,4 +27,13 @@ export interface LedgerTables {
       /** For cash, the drawer count that included this entry. */
       cashCountId: string | null;
     };
+  /** Sums per day and per month, written in the same transaction as the journals. */
+  reportTotals: Measures & {
+    businessId: string;
+    dimension: Dimension;
+    period: TotalsPeriod;
+    locationId: string;
+    startDate: string;
+    groupKey: string;
+  };
 }

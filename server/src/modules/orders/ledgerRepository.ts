@@ -2,18 +2,23 @@ import type {OrderContext} from '@dueback/domain/orders/context';
 import {
   deriveLedgerEntries,
   deriveTenderEntries,
+  getLedgerUserId,
 } from '@dueback/domain/orders/ledger';
 import type {OrderRecord} from '@dueback/domain/orders/types';
+import {deriveTotalsChanges} from '@dueback/domain/reports/totalsChanges';
 import {getBusinessDate} from '@dueback/domain/time/zones';
 import type {Insertable} from 'kysely';
 
 import type {BusinessScope} from '../../context';
 import type {Tables} from '../../database/tables';
+import {addToTotals} from '../reports/totalsRepository';
+import type {LocationTotalsChange} from '../reports/totalsRows';
 import {getPromotionIds} from './orderRepository';
 
 interface JournalRows {
   ledgerEntries: Insertable<Tables['ledgerEntries']>[];
   tenderEntries: Insertable<Tables['tenderEntries']>[];
+  totalsChanges: LocationTotalsChange[];
 }
 
 export function buildJournalRows(
@@ -28,8 +33,6 @@ export function buildJournalRows(
     orderId: current.id,
     createdAt: context.now,
   };
-  // A sale belongs to whoever priced it, even when the reader or a colleague confirms it.
-  const sellerId = current.channel === 'in_store' ? current.createdBy : null;
   return {
     ledgerEntries: deriveLedgerEntries(previous, current).map(entry => ({
       ...entry,
@@ -37,10 +40,10 @@ export function buildJournalRows(
       ...getPromotionIds(current),
       id: context.createId(),
       channel: current.channel,
-      userId: entry.kind === 'sale' ? sellerId : (context.user?.id ?? null),
+      userId: getLedgerUserId(current, entry, context),
     })),
     tenderEntries: deriveTenderEntries(previous, current).map(
-      ({tender, amount}) => ({
+      ({tender, amount, tipAmount}) => ({
         ...journalColumns,
         id: context.createId(),
         userId: tender.createdBy,
@@ -48,21 +51,27 @@ export function buildJournalRows(
         type: tender.type,
         processor: tender.processor,
         amount,
-        tipAmount: tender.tipAmount,
+        tipAmount,
         providerRef: tender.providerRef,
       }),
+    ),
+    totalsChanges: deriveTotalsChanges(previous, current, context).map(
+      change => ({...change, locationId: current.locationId}),
     ),
   };
 }
 
+/** Call it in a transaction, so that the report totals always equal the journals. */
 export async function insertJournalRows(
-  {database}: BusinessScope,
-  {ledgerEntries, tenderEntries}: JournalRows,
+  transaction: BusinessScope,
+  {ledgerEntries, tenderEntries, totalsChanges}: JournalRows,
 ): Promise<void> {
+  const {database} = transaction;
   if (ledgerEntries.length > 0) {
     await database.insertInto('ledgerEntries').values(ledgerEntries).execute();
   }
   if (tenderEntries.length > 0) {
     await database.insertInto('tenderEntries').values(tenderEntries).execute();
   }
+  await addToTotals(transaction, totalsChanges);
 }

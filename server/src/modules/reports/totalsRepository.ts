@@ -1,0 +1,167 @@
+import {
+  type DateRange,
+  splitRangeByPeriod,
+} from '@dueback/domain/reports/dateRanges';
+import type {
+  Dimension,
+  MeasureName,
+  Measures,
+} from '@dueback/domain/reports/measures';
+import {type AliasedRawBuilder, type SelectQueryBuilder, sql} from 'kysely';
+
+import type {BusinessScope} from '../../context';
+import type {Tables} from '../../database/tables';
+import {
+  ALL_LOCATIONS_ID,
+  buildTotalsRows,
+  hasAllLocationsRows,
+  type LocationTotalsChange,
+  MEASURE_NAMES,
+} from './totalsRows';
+
+const MAX_ROWS_PER_INSERT = 2000;
+const PROMOTION_MEASURES = [
+  'orderCount',
+  'netSales',
+  'discountAmount',
+  'commission',
+] as const;
+
+export interface TotalsFilter extends DateRange {
+  /** The requested location, if any. */
+  locationId?: string;
+  /** The requested location, or else all of the business's. */
+  locations: readonly {id: string}[];
+}
+
+export type GroupTotals<Name extends MeasureName> = Pick<Measures, Name> & {
+  groupKey: string;
+};
+
+/** Locks the affected rows until the commit. */
+export async function addToTotals(
+  {database, businessId}: BusinessScope,
+  changes: readonly LocationTotalsChange[],
+): Promise<void> {
+  const rows = buildTotalsRows(businessId, changes);
+  for (let index = 0; index < rows.length; index += MAX_ROWS_PER_INSERT) {
+    await database
+      .insertInto('reportTotals')
+      .values(rows.slice(index, index + MAX_ROWS_PER_INSERT))
+      .onDuplicateKeyUpdate(
+        Object.fromEntries(
+          MEASURE_NAMES.map(name => [
+            name,
+            sql`${sql.ref(name)} + values(${sql.ref(name)})`,
+          ]),
+        ),
+      )
+      .execute();
+  }
+}
+
+export function selectDimension(
+  {database, businessId}: BusinessScope,
+  dimension: Dimension,
+): SelectQueryBuilder<Tables, 'reportTotals', object> {
+  return database
+    .selectFrom('reportTotals')
+    .where('businessId', '=', businessId)
+    .where('dimension', '=', dimension);
+}
+
+function buildSums(
+  names: readonly MeasureName[],
+): AliasedRawBuilder<number, MeasureName>[] {
+  return names.map(name => sql<number>`sum(${sql.ref(name)})`.as(name));
+}
+
+/** Naming every location lets the date conditions use the primary key. The list is never empty. */
+function listLocationIds(dimension: Dimension, filter: TotalsFilter): string[] {
+  const isAllLocations = !filter.locationId && hasAllLocationsRows(dimension);
+  return isAllLocations || filter.locations.length === 0
+    ? [ALL_LOCATIONS_ID]
+    : filter.locations.map(({id}) => id);
+}
+
+function selectRange(
+  scope: BusinessScope,
+  dimension: Dimension,
+  filter: TotalsFilter,
+): SelectQueryBuilder<Tables, 'reportTotals', object> {
+  return selectDimension(scope, dimension)
+    .where('locationId', 'in', listLocationIds(dimension, filter))
+    .where(({and, between, eb, or}) =>
+      or(
+        splitRangeByPeriod(filter).map(({period, from, to}) =>
+          and([eb('period', '=', period), between('startDate', from, to)]),
+        ),
+      ),
+    );
+}
+
+export function sumTotalsByGroup<Name extends MeasureName>(
+  scope: BusinessScope,
+  dimension: Dimension,
+  filter: TotalsFilter,
+  names: readonly Name[],
+): Promise<GroupTotals<Name>[]> {
+  return selectRange(scope, dimension, filter)
+    .select('groupKey')
+    .select(buildSums(names))
+    .groupBy('groupKey')
+    .$castTo<GroupTotals<Name>>()
+    .execute();
+}
+
+export function sumTotalsByLocationAndGroup<Name extends MeasureName>(
+  scope: BusinessScope,
+  dimension: Exclude<Dimension, 'item'>,
+  filter: TotalsFilter,
+  names: readonly Name[],
+): Promise<(GroupTotals<Name> & {locationId: string})[]> {
+  return selectRange(scope, dimension, filter)
+    .select(['locationId', 'groupKey'])
+    .select(buildSums(names))
+    .groupBy(['locationId', 'groupKey'])
+    .$castTo<GroupTotals<Name> & {locationId: string}>()
+    .execute();
+}
+
+/** Each `groupKey` is a business date; they ascend. */
+export function sumTotalsByDate<Name extends MeasureName>(
+  scope: BusinessScope,
+  dimension: Dimension,
+  filter: TotalsFilter,
+  names: readonly Name[],
+): Promise<GroupTotals<Name>[]> {
+  return selectDimension(scope, dimension)
+    .where('locationId', 'in', listLocationIds(dimension, filter))
+    .where('period', '=', 'day')
+    .where(({between}) => between('startDate', filter.from, filter.to))
+    .select('startDate as groupKey')
+    .select(buildSums(names))
+    .groupBy('startDate')
+    .orderBy('startDate')
+    .$castTo<GroupTotals<Name>>()
+    .execute();
+}
+
+/** Returns all-time results by promotion id. A promotion without a sale is absent. */
+export async function sumPromotionTotals(
+  scope: BusinessScope,
+  dimension: 'discount' | 'coupon' | 'affiliate',
+  ids: readonly string[],
+): Promise<Map<string, Pick<Measures, (typeof PROMOTION_MEASURES)[number]>>> {
+  if (ids.length === 0) {
+    return new Map();
+  }
+  const rows = await selectDimension(scope, dimension)
+    .where('period', '=', 'month')
+    .where('groupKey', 'in', ids)
+    .select('groupKey')
+    .select(buildSums(PROMOTION_MEASURES))
+    .groupBy('groupKey')
+    .execute();
+  return new Map(rows.map(({groupKey, ...totals}) => [groupKey, totals]));
+}
