@@ -1,8 +1,12 @@
 import type {
+  AcceptInvitationInput,
+  ChangePasswordInput,
   CreateBusinessInput,
+  ForgotPasswordInput,
   LoginInput,
   LoginResult,
   Profile,
+  ResetPasswordInput,
 } from '@dueback/domain/api/auth';
 import type {BaseQueryApi} from '@reduxjs/toolkit/query';
 
@@ -41,6 +45,25 @@ export const authApi = api.injectEndpoints({
       queryFn: (body, queryApi) =>
         startSession({url: '/businesses', body}, queryApi),
     }),
+    acceptInvitation: build.mutation<Profile, AcceptInvitationInput>({
+      queryFn: (body, queryApi) =>
+        startSession({url: '/invitations/accept', body}, queryApi),
+    }),
+    requestPasswordReset: build.mutation<void, ForgotPasswordInput>({
+      query: body => ({
+        url: '/auth/forgot-password',
+        method: 'POST',
+        body,
+        isPublic: true,
+      }),
+    }),
+    resetPassword: build.mutation<Profile, ResetPasswordInput>({
+      queryFn: (body, queryApi) =>
+        startSession({url: '/auth/reset-password', body}, queryApi),
+    }),
+    changePassword: build.mutation<void, ChangePasswordInput>({
+      query: body => ({url: '/auth/change-password', method: 'POST', body}),
+    }),
     getProfile: build.query<Profile, void>({
       query: () => ({url: '/me'}),
       providesTags: ['Profile'],
@@ -51,6 +74,10 @@ export const authApi = api.injectEndpoints({
 export const {
   useSignInMutation,
   useCreateBusinessMutation,
+  useAcceptInvitationMutation,
+  useRequestPasswordResetMutation,
+  useResetPasswordMutation,
+  useChangePasswordMutation,
   useGetProfileQuery,
 } = authApi;
 

@@ -1,5 +1,9 @@
 import {z} from 'zod';
 
+import {
+  normalizeOneTimeCode,
+  ONE_TIME_CODE_LENGTH,
+} from '../access/oneTimeCode';
 import {MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH} from '../limits';
 import {type Business, currencySchema} from './businesses';
 import {createTextSchema, emailSchema, nameSchema} from './fields';
@@ -43,6 +47,35 @@ export const createBusinessSchema = z.strictObject({
   }),
 });
 
+const oneTimeCodeSchema = z
+  .string()
+  .overwrite(normalizeOneTimeCode)
+  .length(
+    ONE_TIME_CODE_LENGTH,
+    `Enter the ${ONE_TIME_CODE_LENGTH}-character code from the e-mail`,
+  );
+
+export const forgotPasswordSchema = z.strictObject({email: emailSchema});
+
+export const resetPasswordSchema = z.strictObject({
+  email: emailSchema,
+  code: oneTimeCodeSchema,
+  password: newPasswordSchema,
+});
+
+export const acceptInvitationSchema = resetPasswordSchema.extend({
+  displayName: nameSchema,
+});
+
+export const changePasswordSchema = z.strictObject({
+  currentPassword: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+
+export type ForgotPasswordInput = z.output<typeof forgotPasswordSchema>;
+export type ResetPasswordInput = z.output<typeof resetPasswordSchema>;
+export type AcceptInvitationInput = z.output<typeof acceptInvitationSchema>;
+export type ChangePasswordInput = z.output<typeof changePasswordSchema>;
 export type LoginInput = z.output<typeof loginSchema>;
 export type CreateBusinessInput = z.output<typeof createBusinessSchema>;
 

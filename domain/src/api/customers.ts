@@ -9,6 +9,7 @@ import {
   notesSchema,
   searchSchema,
 } from './fields';
+import type {OrderSummary} from './orders';
 import {pageQuerySchema} from './pagination';
 
 const phoneSchema = createTextSchema(MAX_PHONE_LENGTH).regex(
@@ -36,6 +37,13 @@ export const customerListQuerySchema = pageQuerySchema.extend({
   search: searchSchema.optional(),
 });
 
+/** The query of `GET /customers/matches`. */
+export const customerMatchQuerySchema = createCustomerSchema.pick({
+  email: true,
+  phone: true,
+});
+
+export type CustomerMatchQuery = z.output<typeof customerMatchQuerySchema>;
 export type CreateCustomerInput = z.output<typeof createCustomerSchema>;
 export type UpdateCustomerInput = z.output<typeof updateCustomerSchema>;
 export type CustomerListQuery = z.output<typeof customerListQuerySchema>;
@@ -46,3 +54,28 @@ export interface Customer extends CreateCustomerInput {
 }
 
 export type CustomerContact = Pick<Customer, 'id' | 'name' | 'email' | 'phone'>;
+
+/** A row of `GET /customers/{id}/orders`. */
+export type CustomerOrder = Pick<
+  OrderSummary,
+  | 'id'
+  | 'number'
+  | 'locationId'
+  | 'status'
+  | 'startAt'
+  | 'endAt'
+  | 'total'
+  | 'lineSummary'
+  | 'balanceDue'
+>;
+
+/** The response of `GET /customers/{id}/summary`, over the locations where the user works. */
+export interface CustomerSummary {
+  rentalCount: number;
+  /** Orders with a unit that came back after the location's grace period. */
+  lateReturnCount: number;
+  /** Owed by the customer. A credit on one order does not offset a debt on another. */
+  balanceDue: number;
+  /** Owed to the customer, pending refunds included. */
+  refundDue: number;
+}

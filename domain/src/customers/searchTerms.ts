@@ -21,6 +21,10 @@ export function extractDigits(text: string): string {
   return text.replace(/\D/g, '');
 }
 
+export function getPhoneSearchTerm(phone: string): string {
+  return extractDigits(phone).slice(-SIGNIFICANT_PHONE_DIGIT_COUNT);
+}
+
 /** Every suffix of the phone number is a term, so that any run of its digits matches. */
 export function listCustomerSearchTerms({
   name,
@@ -42,9 +46,16 @@ export function listCustomerSearchTerms({
   ];
 }
 
+/** A number pasted from a contacts app can contain Unicode dashes and direction marks. */
+export function isPhoneSearch(search: string): boolean {
+  return (
+    /^[\d\s+()./\-\u200e-\u2015\u202a-\u202e]+$/.test(search) &&
+    /\d/.test(search)
+  );
+}
+
 export function listSearchPrefixes(search: string): string[] {
-  const isPhoneNumber = /^[\d\s+().\-–/]+$/.test(search) && /\d/.test(search);
-  return isPhoneNumber
-    ? [extractDigits(search).slice(-SIGNIFICANT_PHONE_DIGIT_COUNT)]
+  return isPhoneSearch(search)
+    ? [getPhoneSearchTerm(search)]
     : splitWords(search).slice(0, MAX_PREFIX_COUNT);
 }

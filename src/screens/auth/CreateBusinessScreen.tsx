@@ -1,18 +1,18 @@
 import {createBusinessSchema} from '@dueback/domain/api/auth';
-import {MIN_PASSWORD_LENGTH} from '@dueback/domain/limits';
 import type {ReactElement} from 'react';
 
 import {Button} from '../../components/Button';
 import {CURRENCY_OPTIONS} from '../../components/form/currencyOptions';
 import {FieldRow} from '../../components/form/FieldRow';
 import {SelectField} from '../../components/form/SelectField';
-import {PasswordField, TextField} from '../../components/form/TextField';
+import {TextField} from '../../components/form/TextField';
 import {useApiForm} from '../../components/form/useApiForm';
 import {useUnsavedChangesGuard} from '../../components/form/useDiscardConfirmation';
 import {Notice} from '../../components/Notice';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCreateBusinessMutation} from '../../services/authApi';
 import {AuthLayout} from './components/AuthLayout';
+import {NewPasswordField} from './components/NewPasswordField';
 
 export function CreateBusinessScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -66,14 +66,10 @@ export function CreateBusinessScreen(): ReactElement {
           autoComplete="email"
         />
       </FieldRow>
-      <PasswordField
+      <NewPasswordField
         form={form}
         name="admin.password"
-        label="New password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
-        autoComplete="new-password"
-        returnKeyType="go"
-        onSubmitEditing={form.submit}
+        onSubmit={form.submit}
       />
       <Notice tone="error" message={form.errorMessage} />
       <Button

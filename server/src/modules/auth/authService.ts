@@ -75,22 +75,28 @@ export async function startSession(
   return {...tokens, ...(await getProfile(context, user))};
 }
 
-async function findUserByCredentials(
-  context: ServerContext,
+function createCredentialsError(): ApiError {
+  return new ApiError(
+    'invalid_credentials',
+    'Wrong e-mail address or password.',
+  );
+}
+
+async function verifyCredentials(
+  {database}: ServerContext,
   {email, password}: LoginInput,
-): Promise<User | undefined> {
-  const user = await findUserByEmail(context.database, email);
+): Promise<{user: User; passwordHash: string}> {
+  const user = await findUserByEmail(database, email);
   if (!user) {
     // Hashing takes as long as verifying, so the response time does not reveal which addresses exist.
     await hash(password);
-    return undefined;
+    throw createCredentialsError();
   }
-  return (await verify(
-    await getPasswordHash(context.database, user.id),
-    password,
-  ))
-    ? user
-    : undefined;
+  const passwordHash = await getPasswordHash(database, user.id);
+  if (!(await verify(passwordHash, password))) {
+    throw createCredentialsError();
+  }
+  return {user, passwordHash};
 }
 
 export async function logIn(
@@ -100,16 +106,15 @@ export async function logIn(
 ): Promise<LoginResult> {
   const attempt = {subject: `login:${input.email}`, ipAddress};
   await context.attemptLimiter.consumeAttempt(attempt);
-  const user = await findUserByCredentials(context, input);
-  if (!user) {
-    throw new ApiError(
-      'invalid_credentials',
-      'Wrong e-mail address or password.',
-    );
-  }
+  const {user, passwordHash} = await verifyCredentials(context, input);
   assertUserActive(user);
   await context.attemptLimiter.resetAttempts(attempt);
-  return startSession(context, user);
+  const login = await startSession(context, user);
+  // A password change during the verification could not end this session, so its tokens are withheld.
+  if ((await getPasswordHash(context.database, user.id)) !== passwordHash) {
+    throw createCredentialsError();
+  }
+  return login;
 }
 
 /**

@@ -1,5 +1,6 @@
 import type {User} from '@dueback/domain/api/users';
 
+import type {BusinessScope} from '../../context';
 import type {Database} from '../../database/connection';
 import type {Tables} from '../../database/tables';
 import {mapUserRows, selectUsers} from '../users/userRepository';
@@ -42,6 +43,20 @@ export async function deleteSession(
   sessionId: string,
 ): Promise<void> {
   await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+export async function deleteUserSessions(
+  {database, businessId}: BusinessScope,
+  userId: string,
+  retainedSessionId?: string,
+): Promise<void> {
+  const query = database
+    .deleteFrom('sessions')
+    .where('businessId', '=', businessId)
+    .where('userId', '=', userId);
+  await (
+    retainedSessionId ? query.where('id', '<>', retainedSessionId) : query
+  ).execute();
 }
 
 export async function findSessionUser(

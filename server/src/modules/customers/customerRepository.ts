@@ -2,9 +2,12 @@ import type {
   Customer,
   CustomerContact,
   CustomerListQuery,
+  CustomerMatchQuery,
 } from '@dueback/domain/api/customers';
 import type {Page} from '@dueback/domain/api/pagination';
+import {isSamePhoneNumber} from '@dueback/domain/customers/phoneNumbers';
 import {
+  getPhoneSearchTerm,
   listCustomerSearchTerms,
   listSearchPrefixes,
 } from '@dueback/domain/customers/searchTerms';
@@ -14,6 +17,8 @@ import type {BusinessScope} from '../../context';
 import {NAME_ORDER, selectPage} from '../../database/pagination';
 import type {Tables} from '../../database/tables';
 import {escapeLikePattern} from '../../database/values';
+
+const MAX_CONTACT_MATCH_COUNT = 20;
 
 function selectCustomers({
   database,
@@ -66,6 +71,32 @@ export function findCustomer(
   id: string,
 ): Promise<Customer | undefined> {
   return selectCustomers(scope).where('id', '=', id).executeTakeFirst();
+}
+
+/** Returns the customers with this e-mail address, then those with this phone number however it is written. */
+export async function findCustomersByContact(
+  scope: BusinessScope,
+  {email, phone}: CustomerMatchQuery,
+): Promise<Customer[]> {
+  const query = selectCustomers(scope).limit(MAX_CONTACT_MATCH_COUNT);
+  const emailMatches = email
+    ? await query.where('email', '=', email).execute()
+    : [];
+  if (!phone) {
+    return emailMatches;
+  }
+  const candidateIds = scope.database
+    .selectFrom('customerSearchTerms')
+    .select('customerId')
+    .where('businessId', '=', scope.businessId)
+    .where('term', '=', getPhoneSearchTerm(phone));
+  const candidates = await query.where('id', 'in', candidateIds).execute();
+  const phoneMatches = candidates.filter(
+    candidate =>
+      isSamePhoneNumber(candidate.phone ?? '', phone) &&
+      !emailMatches.some(({id}) => id === candidate.id),
+  );
+  return [...emailMatches, ...phoneMatches];
 }
 
 export function lockCustomer(

@@ -1,11 +1,12 @@
 import {
   createCustomerSchema,
   customerListQuerySchema,
+  customerMatchQuerySchema,
   updateCustomerSchema,
 } from '@dueback/domain/api/customers';
 
 import {defineRoute, type Route} from '../../http/route';
-import {selectCustomerPage} from './customerRepository';
+import {findCustomersByContact, selectCustomerPage} from './customerRepository';
 import {
   createCustomer,
   requireCustomer,
@@ -19,6 +20,15 @@ export const customerRoutes: Route[] = [
     access: 'staff',
     querySchema: customerListQuerySchema,
     handle: ({context, query}) => selectCustomerPage(context, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/customers/matches',
+    access: 'staff',
+    querySchema: customerMatchQuerySchema,
+    handle: async ({context, query}) => ({
+      data: await findCustomersByContact(context, query),
+    }),
   }),
   defineRoute({
     method: 'get',

@@ -5,7 +5,8 @@ import type {
 } from '@dueback/domain/api/customers';
 import {requireFound} from '@dueback/domain/api/errors';
 
-import type {BusinessScope} from '../../context';
+import type {BusinessContext, BusinessScope} from '../../context';
+import {claimIdempotencyKey} from '../../database/idempotency';
 import {createId} from '../../database/ids';
 import {runTransaction} from '../../database/transaction';
 import {
@@ -22,15 +23,20 @@ export async function requireCustomer(
   return requireFound(await findCustomer(scope, id), 'Customer');
 }
 
-export async function createCustomer(
-  scope: BusinessScope,
+/** A repeat with the same idempotency key returns the first request's customer. */
+export function createCustomer(
+  context: BusinessContext,
   input: CreateCustomerInput,
 ): Promise<Customer> {
-  const customer = {id: createId(), businessId: scope.businessId, ...input};
-  await runTransaction(scope, transaction =>
-    insertCustomers(transaction, [customer]),
-  );
-  return customer;
+  const customer = {id: createId(), businessId: context.businessId, ...input};
+  return runTransaction(context, async transaction => {
+    const existingId = await claimIdempotencyKey(transaction, customer.id);
+    if (existingId) {
+      return requireCustomer(transaction, existingId);
+    }
+    await insertCustomers(transaction, [customer]);
+    return customer;
+  });
 }
 
 export function updateCustomer(

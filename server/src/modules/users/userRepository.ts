@@ -1,7 +1,10 @@
+import type {Page, PageQuery} from '@dueback/domain/api/pagination';
 import type {User} from '@dueback/domain/api/users';
 import type {Nullable, Selectable, SelectQueryBuilder} from 'kysely';
 
+import type {BusinessScope} from '../../context';
 import type {Database} from '../../database/connection';
+import {NAME_ORDER, selectPage} from '../../database/pagination';
 import type {Tables} from '../../database/tables';
 import {rejectDuplicate} from '../../database/writes';
 
@@ -75,6 +78,18 @@ export async function getPasswordHash(
   return row.passwordHash;
 }
 
+async function insertUserLocations(
+  database: Database,
+  {id: userId, businessId, locationIds}: User,
+): Promise<void> {
+  if (locationIds.length > 0) {
+    await database
+      .insertInto('userLocations')
+      .values(locationIds.map(locationId => ({businessId, userId, locationId})))
+      .execute();
+  }
+}
+
 export async function insertUser(
   database: Database,
   user: User,
@@ -89,16 +104,84 @@ export async function insertUser(
     'email',
     'This e-mail address already has an account.',
   );
-  if (locationIds.length > 0) {
-    await database
-      .insertInto('userLocations')
-      .values(
-        locationIds.map(locationId => ({
-          businessId: user.businessId,
-          userId: user.id,
-          locationId,
-        })),
-      )
-      .execute();
+  await insertUserLocations(database, user);
+}
+
+export async function findUsers(
+  {database, businessId}: BusinessScope,
+  ids: readonly string[],
+): Promise<User[]> {
+  if (ids.length === 0) {
+    return [];
   }
+  const rows = await selectUsers(database)
+    .where('users.businessId', '=', businessId)
+    .where('users.id', 'in', ids)
+    .orderBy('users.displayName')
+    .orderBy('users.id')
+    .execute();
+  return mapUserRows(rows);
+}
+
+export async function selectUserPage(
+  scope: BusinessScope,
+  pageQuery: PageQuery,
+): Promise<Page<User>> {
+  const page = await selectPage(
+    scope.database
+      .selectFrom('users')
+      .select(['id', 'displayName as name'])
+      .where('businessId', '=', scope.businessId),
+    pageQuery,
+    {...NAME_ORDER, column: 'displayName'},
+  );
+  const userIds = page.data.map(row => row.id);
+  return {...page, data: await findUsers(scope, userIds)};
+}
+
+/** Serializes changes to the business's users until the transaction ends. */
+export async function lockBusinessUsers({
+  database,
+  businessId,
+}: BusinessScope): Promise<void> {
+  await database
+    .selectFrom('businesses')
+    .select('id')
+    .where('id', '=', businessId)
+    .forUpdate()
+    .execute();
+}
+
+export async function hasActiveAdmin({
+  database,
+  businessId,
+}: BusinessScope): Promise<boolean> {
+  const row = await database
+    .selectFrom('users')
+    .select('id')
+    .where('businessId', '=', businessId)
+    .where('role', '=', 'admin')
+    .where('active', '=', 1)
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function updateUserRow(
+  {database, businessId}: BusinessScope,
+  user: User,
+): Promise<void> {
+  const {locationIds, ...columns} = user;
+  await database
+    .updateTable('users')
+    .set(columns)
+    .where('businessId', '=', businessId)
+    .where('id', '=', user.id)
+    .execute();
+  await database
+    .deleteFrom('userLocations')
+    .where('businessId', '=', businessId)
+    .where('userId', '=', user.id)
+    .execute();
+  await insertUserLocations(database, user);
 }
