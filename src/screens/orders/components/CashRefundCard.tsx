@@ -1,0 +1,34 @@
+import {Column} from '../../../components/Stack';
+import type {ReactElement} from 'react';
+import {Text} from '../../../components/Text';
+import {createStyleHook} from '../../../theme/createStyleHook';
+import {radii, spacing} from '../../../theme/theme';
+import {useFormatters} from '../../../hooks/useFormatters';
+
+export function CashRefundCard({amount}: {amount: number}): ReactElement {
+  const styles = useStyles();
+  const amountText = useFormatters().formatMoney(amount);
+  return (
+    <Column
+      accessible
+      aria-label={`Hand over ${amountText} in cash`}
+      gap="xs"
+      align="center"
+      style={styles.card}>
+      <Text variant="label" color="accentText">
+        Hand over in cash
+      </Text>
+      <Text variant="display" isTabular numberOfLines={1} adjustsFontSizeToFit>
+        {amountText}
+      </Text>
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook(({tints}) => ({
+  card: {
+    padding: spacing.xl,
+    borderRadius: radii.card,
+    backgroundColor: tints.accent,
+  },
+}));

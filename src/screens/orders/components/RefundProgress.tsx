@@ -1,0 +1,100 @@
+import {Button} from '../../../components/Button';
+import {Column, Row} from '../../../components/Stack';
+import {Notice} from '../../../components/Notice';
+import type {Order} from '@dueback/domain/api/orders';
+import {PendingRefund} from './PendingRefund';
+import {type ReactElement, useState} from 'react';
+import {RepaymentSheet} from '../sheets/RepaymentSheet';
+import {Text} from '../../../components/Text';
+import {refundMoneyOwed} from '@dueback/domain/orders/refunds';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useCashRefundPrompt} from '../useCashRefundPrompt';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsAdmin} from '../../../hooks/sessionHooks';
+import {useOrderPreview} from '../useOrderPreview';
+import {useRefundMoneyOwedMutation} from '../../../services/orderActionsApi';
+
+interface RefundDueProps {
+  order: Order;
+  onRefunded(previous: Order, current: Order): void;
+}
+
+function RefundDue({order, onRefunded}: RefundDueProps): ReactElement {
+  const isAdmin = useIsAdmin();
+  const [sendRefund] = useRefundMoneyOwedMutation();
+  const [isRepaymentOpen, setIsRepaymentOpen] = useState(false);
+  const amountText = useFormatters().formatMoney(order.refundDue);
+  const refusal = useOrderPreview(context =>
+    refundMoneyOwed(order, context),
+  ).error;
+  const refund = useAsyncAction(async () =>
+    onRefunded(order, await sendRefund({orderId: order.id}).unwrap()),
+  );
+  const lastRefund = order.tenders
+    .filter(tender => tender.type === 'refund')
+    .at(-1);
+  const hasFailed = lastRefund?.status === 'failed';
+  const owedText = `${amountText} is owed to the customer.`;
+
+  return (
+    <Column gap="sm">
+      <Notice
+        tone={hasFailed ? 'error' : 'warning'}
+        message={
+          hasFailed
+            ? `${owedText} The refund failed: ${lastRefund.failureReason}`
+            : owedText
+        }
+      />
+      <Row gap="sm" isWrapping>
+        {refusal ? (
+          <Text variant="caption">{refusal.message}</Text>
+        ) : (
+          <Button
+            label={hasFailed ? 'Retry refund' : `Refund ${amountText}`}
+            size="small"
+            isLoading={refund.isRunning}
+            onPress={refund.run}
+          />
+        )}
+        {isAdmin && (
+          <Button
+            label="Repaid another way"
+            variant="outline"
+            size="small"
+            onPress={() => setIsRepaymentOpen(true)}
+          />
+        )}
+      </Row>
+      {isRepaymentOpen && (
+        <RepaymentSheet
+          order={order}
+          onSaved={savedOrder => {
+            setIsRepaymentOpen(false);
+            onRefunded(order, savedOrder);
+          }}
+          onClose={() => setIsRepaymentOpen(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+/** Shows money that has yet to reach the customer, with its next step. `order` must come from the `getOrder` query. */
+export function RefundProgress({order}: {order: Order}): ReactElement {
+  const cashRefundPrompt = useCashRefundPrompt();
+  const pendingRefunds = order.tenders.filter(
+    tender => tender.type === 'refund' && tender.status === 'pending',
+  );
+  return (
+    <>
+      {pendingRefunds.map(tender => (
+        <PendingRefund key={tender.id} order={order} tender={tender} />
+      ))}
+      {order.refundDue > 0 && (
+        <RefundDue order={order} onRefunded={cashRefundPrompt.show} />
+      )}
+      {cashRefundPrompt.sheet}
+    </>
+  );
+}
