@@ -1,5 +1,8 @@
 import type {Category, Item} from '@dueback/domain/api/catalogue';
+import type {Discount} from '@dueback/domain/api/promotions';
 import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+
+import {cartApi} from '../services/cartApi';
 
 /** Keeps the persisted value below the 2 MB that Android reads from one storage row. */
 const MAX_CACHED_ITEM_COUNT = 2500;
@@ -13,9 +16,10 @@ interface LocationCatalogue {
 interface CatalogueState {
   /** Most recently loaded first. */
   catalogues: LocationCatalogue[];
+  discounts: Discount[];
 }
 
-const initialState: CatalogueState = {catalogues: []};
+const initialState: CatalogueState = {catalogues: [], discounts: []};
 
 /** Truncates `latest` to the limit, and keeps as many of `others` as fit beside it. */
 function limitCatalogues(
@@ -53,11 +57,23 @@ export const catalogueSlice = createSlice({
       }
     },
   },
+  extraReducers: builder =>
+    builder.addMatcher(
+      cartApi.endpoints.listCartDiscounts.matchFulfilled,
+      (state, {payload}) => {
+        // Discounts reload after every sale, and any change rewrites the whole persisted catalogue.
+        if (JSON.stringify(payload.data) !== JSON.stringify(state.discounts)) {
+          state.discounts = payload.data;
+        }
+      },
+    ),
   selectors: {
+    selectCachedDiscounts: state => state.discounts,
     selectCachedCatalogue: (state, locationId: string | undefined) =>
       state.catalogues.find(catalogue => catalogue.locationId === locationId),
   },
 });
 
 export const {catalogueLoaded} = catalogueSlice.actions;
-export const {selectCachedCatalogue} = catalogueSlice.selectors;
+export const {selectCachedCatalogue, selectCachedDiscounts} =
+  catalogueSlice.selectors;

@@ -2,6 +2,7 @@ import type {Category, Item} from '@dueback/domain/api/catalogue';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect} from 'react';
 
+import {combineQueryStatuses} from '../components/combineQueryStatuses';
 import type {QueryStatus} from '../components/QueryState';
 import {
   catalogueLoaded,
@@ -57,12 +58,6 @@ export function useCatalogue(): Catalogue {
   return {
     items: items ?? cachedCatalogue?.items,
     categories: categories ?? cachedCatalogue?.categories ?? NO_CATEGORIES,
-    query: {
-      error: itemsQuery.error ?? categoriesQuery.error,
-      isFetching: itemsQuery.isFetching || categoriesQuery.isFetching,
-      isUninitialized: itemsQuery.isUninitialized,
-      refetch: () =>
-        Promise.all([itemsQuery.refetch(), categoriesQuery.refetch()]),
-    },
+    query: combineQueryStatuses([itemsQuery, categoriesQuery]),
   };
 }
