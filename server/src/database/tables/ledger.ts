@@ -5,7 +5,7 @@ import type {Dimension, Measures} from '@dueback/domain/reports/measures';
 
 import type {PromotionIdColumns} from './orders';
 
-interface JournalColumns {
+export interface JournalColumns {
   id: string;
   businessId: string;
   businessDate: string;

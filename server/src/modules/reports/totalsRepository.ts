@@ -110,6 +110,7 @@ export function sumTotalsByGroup<Name extends MeasureName>(
     .select('groupKey')
     .select(buildSums(names))
     .groupBy('groupKey')
+    .orderBy('groupKey')
     .$castTo<GroupTotals<Name>>()
     .execute();
 }

@@ -1,0 +1,25 @@
+import {LABEL_BY_ADJUSTMENT_KIND} from '../orders/labels';
+import type {LedgerEntryKind} from '../orders/ledger';
+import type {TenderProcessor, TenderType} from '../orders/types';
+
+/** Unlike a receipt, a report tells the two card processors apart, because they pay out separately. */
+export const REPORT_LABEL_BY_PROCESSOR: Record<TenderProcessor, string> = {
+  cash: 'Cash',
+  nexo: 'Card reader',
+  standalone: 'Card machine',
+  storefront: 'Online store',
+  external: 'Other method',
+};
+
+export const LABEL_BY_TENDER_TYPE: Record<TenderType, string> = {
+  payment: 'Payment',
+  late_approval: 'Late charge',
+  refund: 'Refund',
+  void: 'Voided payment',
+};
+
+export const LABEL_BY_LEDGER_ENTRY_KIND: Record<LedgerEntryKind, string> = {
+  sale: 'Sale',
+  edit: 'Order change',
+  ...LABEL_BY_ADJUSTMENT_KIND,
+};
