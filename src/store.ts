@@ -21,6 +21,7 @@ import {
   createStoreServices,
   type StoreServices,
 } from './services/storeServices';
+import {orderSyncSlice} from './sync/orderSyncSlice';
 
 const PERSISTED_STATE_VERSION = 1;
 
@@ -36,6 +37,7 @@ const reducers = {
   connectivity: connectivitySlice.reducer,
   drawerBadges: resetOnSignOut(drawerBadgesSlice.reducer),
   orderCache: resetOnSignOut(orderCacheSlice.reducer),
+  orderSync: resetOnSignOut(orderSyncSlice.reducer),
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
 };
@@ -47,6 +49,7 @@ const PERSISTED_SLICE_NAMES: (keyof Reducers)[] = [
   'cart',
   'catalogue',
   'orderCache',
+  'orderSync',
   'preferences',
   'session',
 ];

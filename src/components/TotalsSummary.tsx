@@ -1,8 +1,18 @@
 import type {PricingTerms, Totals} from '@dueback/domain/pricing/totals';
+import {
+  listTotalsRows,
+  type TotalsRow,
+} from '@dueback/domain/pricing/totalsRows';
 import type {ReactElement} from 'react';
 
+import type {ColorName} from '../theme/theme';
 import {AmountRow} from './AmountRow';
 import {Column} from './Stack';
+
+const COLOR_BY_KIND: Partial<Record<TotalsRow['kind'], ColorName>> = {
+  discount: 'success',
+  includedTax: 'textSecondary',
+};
 
 interface TotalsSummaryProps {
   totals: Totals & {deposit: number};
@@ -14,47 +24,16 @@ export function TotalsSummary({
   totals,
   terms,
 }: TotalsSummaryProps): ReactElement {
-  const {automaticDiscount, coupon, manualDiscount, taxRatePct} = terms;
-  const hasTax = totals.tax > 0;
   return (
     <Column gap="sm">
-      <AmountRow label="Subtotal" amount={totals.subtotal} />
-      {automaticDiscount && totals.automaticDiscountAmount > 0 && (
+      {listTotalsRows(totals, terms).map(({kind, label, amount}, index) => (
         <AmountRow
-          variant="discount"
-          label={automaticDiscount.name}
-          amount={totals.automaticDiscountAmount}
+          key={index}
+          label={label}
+          amount={amount}
+          color={COLOR_BY_KIND[kind]}
         />
-      )}
-      {coupon && totals.couponDiscountAmount > 0 && (
-        <AmountRow
-          variant="discount"
-          label={`Coupon ${coupon.code}`}
-          amount={totals.couponDiscountAmount}
-        />
-      )}
-      {totals.manualDiscountAmount > 0 && (
-        <AmountRow
-          variant="discount"
-          label={
-            manualDiscount?.type === 'percent'
-              ? `Discount ${manualDiscount.value}%`
-              : 'Discount'
-          }
-          amount={totals.manualDiscountAmount}
-        />
-      )}
-      {hasTax && !terms.pricesIncludeTax && (
-        <AmountRow label={`Tax ${taxRatePct}%`} amount={totals.tax} />
-      )}
-      <AmountRow label="Total" amount={totals.total} />
-      {hasTax && terms.pricesIncludeTax && (
-        <AmountRow
-          label={`Includes tax ${taxRatePct}%`}
-          amount={totals.tax}
-          color="textSecondary"
-        />
-      )}
+      ))}
       {totals.deposit > 0 && (
         <AmountRow label="Deposit (refundable)" amount={totals.deposit} />
       )}

@@ -39,7 +39,12 @@ export type RootStackParamList = {
   Main: NavigatorScreenParams<DrawerParamList> | undefined;
   Cart: undefined;
   Checkout: OrderParams;
-  Receipt: OrderParams;
+  Receipt: OrderParams & {
+    /** The payment was for an order that was already confirmed. */
+    isCollection?: boolean;
+    /** Starts the handover without another tap. */
+    shouldHandOver?: boolean;
+  };
   OrderDetail: OrderParams;
   Checkin: OrderParams;
   EditOrder: OrderParams;
