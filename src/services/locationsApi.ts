@@ -1,4 +1,8 @@
-import type {Location} from '@dueback/domain/api/locations';
+import type {
+  CreateLocationInput,
+  Location,
+  UpdateLocationInput,
+} from '@dueback/domain/api/locations';
 
 import {api} from './api';
 import {fetchAllPages} from './pagination';
@@ -10,7 +14,31 @@ export const locationsApi = api.injectEndpoints({
         fetchAllPages<Location>({url: '/locations'}, queryApi),
       providesTags: ['Location'],
     }),
+    createLocation: build.mutation<Location, CreateLocationInput>({
+      query: body => ({url: '/locations', method: 'POST', body}),
+      invalidatesTags: ['Location'],
+    }),
+    updateLocation: build.mutation<
+      Location,
+      {id: string} & UpdateLocationInput
+    >({
+      query: ({id, ...body}) => ({
+        url: `/locations/${id}`,
+        method: 'PATCH',
+        body,
+      }),
+      invalidatesTags: ['Location', 'Reader'],
+    }),
+    deleteLocation: build.mutation<void, string>({
+      query: id => ({url: `/locations/${id}`, method: 'DELETE'}),
+      invalidatesTags: ['Location', 'Item', 'User'],
+    }),
   }),
 });
 
-export const {useListLocationsQuery} = locationsApi;
+export const {
+  useCreateLocationMutation,
+  useDeleteLocationMutation,
+  useListLocationsQuery,
+  useUpdateLocationMutation,
+} = locationsApi;

@@ -16,6 +16,7 @@ import {pageQuerySchema} from './pagination';
 
 const MAX_PHOTO_URL_LENGTH = 2000;
 const MAX_STOCK_ENTRY_COUNT = 1000;
+const MAX_CATEGORY_COUNT = 5000;
 
 /** Ionicons names, each of which also has an `-outline` variant. */
 export const CATEGORY_ICONS = [
@@ -61,6 +62,14 @@ export const createCategorySchema = z.strictObject({
 
 export const updateCategorySchema = z.strictObject(categoryFields).partial();
 
+export const setCategoryOrderSchema = z.strictObject({
+  categoryIds: z
+    .array(idSchema)
+    .min(1)
+    .max(MAX_CATEGORY_COUNT)
+    .refine(hasNoDuplicates, 'List each category once'),
+});
+
 export type CreateCategoryInput = z.output<typeof createCategorySchema>;
 export type UpdateCategoryInput = z.output<typeof updateCategorySchema>;
 
@@ -74,13 +83,25 @@ export const skuSchema = createTextSchema(MAX_CODE_LENGTH).min(
   'Enter a SKU',
 );
 
+/** Whether `photoUrl` is the API-relative path of an uploaded photo. */
+export function isUploadedPhotoPath(photoUrl: string): boolean {
+  return /^\/photos\/[\w-]{1,36}$/.test(photoUrl);
+}
+
+const httpsUrlSchema = z.url({protocol: /^https$/});
+
 const itemFields = {
   categoryId: idSchema,
   name: nameSchema,
   sku: skuSchema,
   photoUrl: z
-    .url({protocol: /^https$/})
+    .string()
+    .trim()
     .max(MAX_PHOTO_URL_LENGTH)
+    .refine(
+      url => isUploadedPhotoPath(url) || httpsUrlSchema.safeParse(url).success,
+      'Enter an address that starts with https://',
+    )
     .nullable(),
   bufferMinutes: createCountSchema(MAX_BUFFER_MINUTES),
   depositAmount: amountSchema,
@@ -128,6 +149,12 @@ export const setPriceTiersSchema = z.strictObject({
     ),
 });
 
+/** The body of `POST /items`, which stores the item, its stock and its tiers together. */
+export const createStockedItemSchema = createItemSchema.extend({
+  stock: setStockSchema.shape.stock.default([]),
+  priceTiers: setPriceTiersSchema.shape.priceTiers.default([]),
+});
+
 export const itemListQuerySchema = pageQuerySchema.extend({
   locationId: idSchema.optional(),
   from: minuteInstantSchema.optional(),
@@ -135,6 +162,8 @@ export const itemListQuerySchema = pageQuerySchema.extend({
   categoryId: idSchema.optional(),
   search: searchSchema.optional(),
   includeInactive: z.stringbool().default(false),
+  /** Lists only the items with this `active` value, whatever `includeInactive` is. */
+  active: z.stringbool().optional(),
 });
 
 export const availabilityQuerySchema = z.object({
@@ -145,6 +174,7 @@ export const availabilityQuerySchema = z.object({
 });
 
 export type CreateItemInput = z.output<typeof createItemSchema>;
+export type CreateStockedItemInput = z.output<typeof createStockedItemSchema>;
 export type UpdateItemInput = z.output<typeof updateItemSchema>;
 export type SetStockInput = z.output<typeof setStockSchema>;
 export type ItemListQuery = z.output<typeof itemListQuerySchema>;
@@ -166,4 +196,12 @@ export interface Item extends CreateItemInput {
 export interface ItemAvailability {
   itemId: string;
   availableUnits: number;
+}
+
+/** What the setup checklist needs to know about the catalogue. */
+export interface SetupProgress {
+  hasCategory: boolean;
+  /** Null while the business has no item. */
+  firstItemId: string | null;
+  hasPrice: boolean;
 }

@@ -68,6 +68,20 @@ export async function hasStoredAmounts({
             .where('depositAmount', '>', 0),
         ),
         exists(
+          selectFrom('discounts')
+            .select('id')
+            .where('businessId', '=', businessId)
+            .where(builder =>
+              builder('type', '=', 'fixed').or('minSubtotal', '>', 0),
+            ),
+        ),
+        exists(
+          selectFrom('coupons')
+            .select('id')
+            .where('businessId', '=', businessId)
+            .where('type', '=', 'fixed'),
+        ),
+        exists(
           selectFrom('orders')
             .select('id')
             .where('businessId', '=', businessId),

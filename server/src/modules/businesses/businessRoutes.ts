@@ -3,6 +3,7 @@ import {updateBusinessSchema} from '@dueback/domain/api/businesses';
 
 import {defineRoute, type Route} from '../../http/route';
 import {createBusiness, updateBusiness} from './businessService';
+import {getSetupProgress} from './setupProgressRepository';
 
 export const businessRoutes: Route[] = [
   defineRoute({
@@ -20,5 +21,11 @@ export const businessRoutes: Route[] = [
     access: 'admin',
     bodySchema: updateBusinessSchema,
     handle: ({context, body}) => updateBusiness(context, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/business/setup-progress',
+    access: 'admin',
+    handle: ({context}) => getSetupProgress(context),
   }),
 ];

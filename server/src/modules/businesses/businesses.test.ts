@@ -46,3 +46,12 @@ it('fixes the currency once there is a price', async () => {
 
   expect(response.status).toBe(409);
 });
+
+it('fixes the currency once a coupon has a fixed amount', async () => {
+  const {api} = await createEmptyBusiness(server.apiUrl);
+  await api.post('/coupons', {code: 'FIVE', type: 'fixed', value: 500});
+
+  const response = await api.send('PATCH', '/business', {currency: 'JPY'});
+
+  expect(response.status).toBe(409);
+});

@@ -3,6 +3,7 @@ import type {
   UpdateCategoryInput,
 } from '@dueback/domain/api/catalogue';
 import type {Page, PageQuery} from '@dueback/domain/api/pagination';
+import {sql} from 'kysely';
 
 import type {BusinessScope} from '../../context';
 import {NAME_ORDER, selectPage} from '../../database/pagination';
@@ -65,5 +66,18 @@ export async function deleteCategoryRow(
     .deleteFrom('categories')
     .where('businessId', '=', businessId)
     .where('id', '=', id)
+    .execute();
+}
+
+/** Sets each listed category's `sort` to its index in `categoryIds`. Unknown ids are ignored. */
+export async function updateCategoryOrder(
+  {database, businessId}: BusinessScope,
+  categoryIds: readonly string[],
+): Promise<void> {
+  await database
+    .updateTable('categories')
+    .set({sort: sql<number>`field(id, ${sql.join(categoryIds)}) - 1`})
+    .where('businessId', '=', businessId)
+    .where('id', 'in', categoryIds)
     .execute();
 }

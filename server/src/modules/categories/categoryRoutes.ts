@@ -1,11 +1,12 @@
 import {
   createCategorySchema,
+  setCategoryOrderSchema,
   updateCategorySchema,
 } from '@dueback/domain/api/catalogue';
 import {pageQuerySchema} from '@dueback/domain/api/pagination';
 
 import {defineRoute, type Route} from '../../http/route';
-import {selectCategoryPage} from './categoryRepository';
+import {selectCategoryPage, updateCategoryOrder} from './categoryRepository';
 import {
   createCategory,
   deleteCategory,
@@ -27,6 +28,13 @@ export const categoryRoutes: Route[] = [
     bodySchema: createCategorySchema,
     successStatus: 201,
     handle: ({context, body}) => createCategory(context, body),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/categories/order',
+    access: 'admin',
+    bodySchema: setCategoryOrderSchema,
+    handle: ({context, body}) => updateCategoryOrder(context, body.categoryIds),
   }),
   defineRoute({
     method: 'patch',

@@ -48,7 +48,9 @@ export async function selectItemPage(
     .selectFrom('items')
     .selectAll()
     .where('businessId', '=', scope.businessId);
-  if (!filter.includeInactive) {
+  if (filter.active === false) {
+    query = query.where('active', '=', 0);
+  } else if (filter.active || !filter.includeInactive) {
     query = query.where('active', '=', 1);
   }
   if (filter.categoryId) {
@@ -114,10 +116,10 @@ export async function findRentableItems(
 export function lockItem(
   {database, businessId}: BusinessScope,
   id: string,
-): Promise<{id: string} | undefined> {
+): Promise<Pick<Item, 'id' | 'photoUrl'> | undefined> {
   return database
     .selectFrom('items')
-    .select('id')
+    .select(['id', 'photoUrl'])
     .where('businessId', '=', businessId)
     .where('id', '=', id)
     .forUpdate()

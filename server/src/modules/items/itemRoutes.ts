@@ -1,13 +1,13 @@
 import {
-  createItemSchema,
+  createStockedItemSchema,
   itemListQuerySchema,
   setPriceTiersSchema,
   updateItemSchema,
 } from '@dueback/domain/api/catalogue';
 
 import {defineRoute, type Route} from '../../http/route';
+import {createStockedItem} from './createStockedItem';
 import {
-  createItem,
   deleteItem,
   listItems,
   requireItem,
@@ -33,9 +33,9 @@ export const itemRoutes: Route[] = [
     method: 'post',
     path: '/items',
     access: 'admin',
-    bodySchema: createItemSchema,
+    bodySchema: createStockedItemSchema,
     successStatus: 201,
-    handle: ({context, body}) => createItem(context, body),
+    handle: ({context, body}) => createStockedItem(context, body),
   }),
   defineRoute({
     method: 'patch',

@@ -1,9 +1,10 @@
 import {isAdmin} from '@dueback/domain/access/permissions';
-import type {
-  CreateItemInput,
-  Item,
-  ItemListQuery,
-  UpdateItemInput,
+import {
+  type CreateItemInput,
+  isUploadedPhotoPath,
+  type Item,
+  type ItemListQuery,
+  type UpdateItemInput,
 } from '@dueback/domain/api/catalogue';
 import {createInputError, requireFound} from '@dueback/domain/api/errors';
 import type {Page} from '@dueback/domain/api/pagination';
@@ -25,6 +26,7 @@ import {
   assertLocationsExist,
   requireLocation,
 } from '../locations/locationService';
+import {deleteItemPhoto} from '../photos/photoRepository';
 import {calculateItemAvailability} from '../stock/availabilityService';
 import {
   findItem,
@@ -94,12 +96,33 @@ export async function listItems(
   return {...page, data};
 }
 
+/** An uploaded photo belongs to one item and is deleted with it, so no other item may refer to it. */
+function assertExternalPhotoUrl(photoUrl: string | null): void {
+  if (photoUrl !== null && isUploadedPhotoPath(photoUrl)) {
+    throw createInputError(
+      'photoUrl',
+      "photoUrl: This is not the item's photo. Upload one, or use an https:// address",
+    );
+  }
+}
+
+/** Whether `photoUrl` is `storedUrl`, or its absolute form when that is an API-relative path. */
+function isStoredPhotoUrl(
+  photoUrl: string | null,
+  storedUrl: string | null,
+): boolean {
+  return (
+    storedUrl !== null && photoUrl !== null && photoUrl.endsWith(storedUrl)
+  );
+}
+
 export async function createItem(
   scope: BusinessScope,
   input: CreateItemInput,
+  id = createId(),
 ): Promise<Item> {
+  assertExternalPhotoUrl(input.photoUrl);
   await requireCategory(scope, input.categoryId);
-  const id = createId();
   await insertItem(scope, id, input);
   return {
     id,
@@ -110,16 +133,24 @@ export async function createItem(
   };
 }
 
-export async function updateItem(
+export function updateItem(
   scope: BusinessScope,
   id: string,
   input: UpdateItemInput,
 ): Promise<Item> {
-  if (input.categoryId) {
-    await requireCategory(scope, input.categoryId);
-  }
-  await updateItemRow(scope, id, input);
-  return requireItem(scope, id);
+  return runTransaction(scope, async transaction => {
+    const item = requireFound(await lockItem(transaction, id), 'Item');
+    const {categoryId, photoUrl} = input;
+    if (categoryId) {
+      await requireCategory(transaction, categoryId);
+    }
+    if (photoUrl !== undefined && !isStoredPhotoUrl(photoUrl, item.photoUrl)) {
+      assertExternalPhotoUrl(photoUrl);
+      await deleteItemPhoto(transaction, id);
+    }
+    await updateItemRow(transaction, id, input);
+    return requireItem(transaction, id);
+  });
 }
 
 export async function deleteItem(
