@@ -6,6 +6,7 @@ import {serveBuiltPreview} from '../../dev/previewServer';
 import {createServerEnvironment} from '../../dev/serverEnvironment';
 import {startServerProcess} from '../../dev/serverProcess';
 import {createStore} from '../api/storeFixture';
+import {connectTerminal} from '../api/terminalFixture';
 
 export const {expect} = baseTest;
 
@@ -18,14 +19,18 @@ export const test = baseTest.extend({
       const environment = createServerEnvironment(database.url, inbox.smtpUrl);
       const serverProcess = await startServerProcess(environment, 'built');
       const preview = await serveBuiltPreview(serverProcess.apiUrl);
+      // A reader job can outlast its test, so simulators stop after the server.
+      const simulators = [];
       await provideFixture({
         apiUrl: serverProcess.apiUrl,
         previewUrl: preview.url,
         inbox,
         environment,
+        simulators,
       });
       await preview.stop();
       await serverProcess.stop();
+      await Promise.all(simulators.map(simulator => simulator.stop()));
       await inbox.stop();
       await database.drop();
     },
@@ -37,6 +42,13 @@ export const test = baseTest.extend({
   /** A new business for each test. */
   store: async ({server}, provideFixture) =>
     provideFixture(await createStore(server.apiUrl)),
+
+  /** Switches `store` to a `nexo` account on a simulator, which approves at once by default. */
+  terminal: async ({server, store}, provideFixture) => {
+    const simulator = await connectTerminal(store);
+    server.simulators.push(simulator);
+    await provideFixture(simulator);
+  },
 
   page: async ({page}, provideFixture) => {
     const uncaughtErrors = [];

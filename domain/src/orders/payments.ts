@@ -15,6 +15,7 @@ import {
 import type {OrderRecord, Tender} from './types';
 
 export const READER_REQUIRED_MESSAGE = 'Pair a card reader in Settings';
+export const CANCELLED_BY_STAFF_REASON = 'Cancelled by staff';
 
 export function calculateChange(
   amount: number,
@@ -143,7 +144,7 @@ export function cancelManualPayment(
   return failTender(
     order,
     tender.id,
-    {failureReason: 'Cancelled by staff'},
+    {failureReason: CANCELLED_BY_STAFF_REASON},
     context,
   );
 }

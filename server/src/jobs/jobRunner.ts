@@ -22,6 +22,18 @@ export type JobHandler = (
   signal: AbortSignal,
 ) => Promise<JobResult>;
 
+/**
+ * Returns a delay in proportion to the job's age, so that delays grow
+ * exponentially. `attemptCount` is no measure, because polling raises it too.
+ */
+export function calculateBackoffMs(job: Job, now: Date, ageRatio = 1): number {
+  const delayMs = (now.getTime() - job.createdAt.getTime()) * ageRatio;
+  return Math.min(
+    Math.max(delayMs, INITIAL_RETRY_DELAY_MS),
+    MAX_RETRY_DELAY_MS,
+  );
+}
+
 async function invokeHandler(
   server: ServerContext,
   job: Job,
@@ -42,12 +54,7 @@ async function invokeHandler(
       {error, jobId: job.id, type: job.type, attemptCount: job.attemptCount},
       'Job failed',
     );
-    return {
-      retryAfterMs: Math.min(
-        INITIAL_RETRY_DELAY_MS * 2 ** (job.attemptCount - 1),
-        MAX_RETRY_DELAY_MS,
-      ),
-    };
+    return {retryAfterMs: calculateBackoffMs(job, server.getCurrentTime())};
   }
 }
 
@@ -65,7 +72,7 @@ export async function runJob(
       addMilliseconds(server.getCurrentTime(), delayMs),
     );
 
-  const renewalTimer = setInterval(async () => {
+  async function renewLease(): Promise<void> {
     try {
       if (!(await postponeJob(LEASE_DURATION_MS))) {
         controller.abort();
@@ -73,9 +80,16 @@ export async function runJob(
     } catch (error) {
       server.logger.warn({error, jobId: job.id}, 'Lease renewal failed');
     }
+  }
+
+  let renewal = Promise.resolve();
+  const renewalTimer = setInterval(() => {
+    renewal = renewal.then(renewLease);
   }, LEASE_RENEWAL_INTERVAL_MS);
   const result = await invokeHandler(server, job, handler, controller.signal);
   clearInterval(renewalTimer);
+  // A renewal in progress would overwrite the retry time.
+  await renewal;
 
   await (result
     ? postponeJob(result.retryAfterMs)

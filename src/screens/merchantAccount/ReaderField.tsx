@@ -38,7 +38,9 @@ export function ReaderField<Values extends FieldValues>({
   name,
 }: Pick<FormFieldProps<Values>, 'form' | 'name'>): ReactElement {
   const isNexo = useBusiness().merchantAccountType === 'nexo';
-  const readerId = String(useWatch({control: form.control, name}) ?? '').trim();
+  const readerId = String(
+    useWatch({control: form.fieldControl, name}) ?? '',
+  ).trim();
   return (
     <Column gap="sm">
       <TextField

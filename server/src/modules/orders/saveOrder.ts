@@ -23,6 +23,7 @@ import {
   lockCoupon,
   updateCouponUseCounts,
 } from '../promotions/couponRepository';
+import {updateReaderQueue} from '../readers/readerQueue';
 import {lockItemStock} from '../stock/availabilityService';
 import {
   deleteOrderReservations,
@@ -147,6 +148,7 @@ export async function saveOrder(
   change: OrderChange,
 ): Promise<OrderRecord> {
   const {previous, current, orderContext} = change;
+  await updateReaderQueue(transaction, previous, current);
   await checkStock(transaction, change);
   await updateCouponUse(transaction, change);
   const savedOrder: OrderRecord = {

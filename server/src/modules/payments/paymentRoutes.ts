@@ -2,12 +2,14 @@ import {
   completePaymentSchema,
   createPaymentSchema,
 } from '@dueback/domain/api/orderInputs';
+import {settleOutcomeSchema} from '@dueback/domain/api/readers';
 
 import {defineRoute, type Route} from '../../http/route';
 import {
   cancelPayment,
   completePayment,
   createPayment,
+  settlePayment,
   voidRecordedPayment,
 } from './paymentService';
 
@@ -39,5 +41,13 @@ export const paymentRoutes: Route[] = [
     access: 'staff',
     requiresIdempotencyKey: true,
     handle: ({context, id}) => voidRecordedPayment(context, id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/payments/:id/settle',
+    access: 'admin',
+    bodySchema: settleOutcomeSchema,
+    requiresIdempotencyKey: true,
+    handle: ({context, id, body}) => settlePayment(context, id, body),
   }),
 ];

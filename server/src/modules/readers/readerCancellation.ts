@@ -1,0 +1,42 @@
+import {ApiError} from '@dueback/domain/api/errors';
+import type {OrderContext} from '@dueback/domain/orders/context';
+import {CANCELLED_BY_STAFF_REASON} from '@dueback/domain/orders/payments';
+import {
+  assertTenderPending,
+  failTender,
+} from '@dueback/domain/orders/settlement';
+import type {OrderRecord, Tender} from '@dueback/domain/orders/types';
+
+import type {BusinessContext} from '../../context';
+import {enqueueJob} from '../../jobs/jobRepository';
+import {getOperation, updateOperation} from './operationRepository';
+import type {TenderJobPayload} from './readerQueue';
+
+export const ABORT_JOB_TYPE = 'reader_abort';
+
+/** Fails a tender that was not sent yet. For a payment on the reader, queues an abort and leaves it pending. */
+export async function cancelReaderTender(
+  transaction: BusinessContext,
+  order: OrderRecord,
+  tender: Tender,
+  orderContext: OrderContext,
+): Promise<OrderRecord> {
+  assertTenderPending(tender);
+  const operation = await getOperation(transaction, tender.id);
+  if (!operation.serviceId) {
+    const failure = {failureReason: CANCELLED_BY_STAFF_REASON};
+    return failTender(order, tender.id, failure, orderContext);
+  }
+  if (tender.type === 'refund') {
+    throw new ApiError(
+      'conflict',
+      'This refund has already been sent to the card reader.',
+    );
+  }
+  if (!operation.isAbortRequested) {
+    const payload: TenderJobPayload = {orderId: order.id, tenderId: tender.id};
+    await updateOperation(transaction, tender.id, {isAbortRequested: true});
+    await enqueueJob(transaction, ABORT_JOB_TYPE, payload);
+  }
+  return order;
+}
