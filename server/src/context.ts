@@ -8,6 +8,7 @@ import {
   type AttemptLimiter,
   createAttemptLimiter,
 } from './modules/auth/attemptLimiter';
+import type {OrderStreamRegistry} from './modules/orderEvents/orderEventPublisher';
 import {deriveSecretKeys, type SecretKeys} from './secrets';
 
 /** What an entry point supplies. */
@@ -22,6 +23,7 @@ export interface ServerContext extends ServerDependencies {
   database: Database;
   keys: SecretKeys;
   attemptLimiter: AttemptLimiter;
+  orderStreams: OrderStreamRegistry;
 }
 
 /** What a repository needs. Every query filters on `businessId`. */
@@ -63,5 +65,6 @@ export async function createServerContext(
     database,
     keys: await deriveSecretKeys(appSecret),
     attemptLimiter: createAttemptLimiter(pool, databaseUrl),
+    orderStreams: {streams: new Set(), isStopping: false},
   };
 }

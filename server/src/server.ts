@@ -10,14 +10,16 @@ import {
 import {createApp} from './http/app';
 import {JOB_HANDLERS} from './jobs/jobHandlers';
 import {startJobWorker} from './jobs/jobWorker';
+import {startOrderEventPublisher} from './modules/orderEvents/orderEventPublisher';
 import {ROUTES} from './routes';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CONNECTION_CHECK_INTERVAL_MS = 50;
 
 export interface RunningServer {
   port: number;
   context: ServerContext;
-  /** Finishes the requests in progress, stops the jobs and closes the database pool. */
+  /** Ends the streams, finishes the requests in progress, stops the jobs and closes the database pool. */
   stop(): Promise<void>;
 }
 
@@ -31,13 +33,24 @@ export async function startServer(
     'listening',
   );
   const jobWorker = startJobWorker(context, JOB_HANDLERS);
+  const eventPublisher = startOrderEventPublisher(context);
 
   async function stop(): Promise<void> {
     const timer = setTimeout(
       () => httpServer.closeAllConnections(),
       SHUTDOWN_TIMEOUT_MS,
     );
-    await Promise.all([once(httpServer.close(), 'close'), jobWorker.stop()]);
+    // `close` would wait out the keep-alive time of a connection that becomes idle later.
+    const idleTimer = setInterval(
+      () => httpServer.closeIdleConnections(),
+      IDLE_CONNECTION_CHECK_INTERVAL_MS,
+    );
+    await Promise.all([
+      once(httpServer.close(), 'close'),
+      eventPublisher.stop(),
+      jobWorker.stop(),
+    ]);
+    clearInterval(idleTimer);
     clearTimeout(timer);
     await context.database.destroy();
   }

@@ -25,13 +25,21 @@ const optionalReferenceSchema = createNullableTextSchema(
 export const optionalPromotionCodeSchema =
   createNullableTextSchema(promotionCodeSchema).optional();
 
-const lineRequestsSchema = z
-  .array(z.strictObject({itemId: idSchema, qty: quantitySchema}))
-  .min(1, 'Add at least one item')
-  .max(
-    MAX_ORDER_LINE_COUNT,
-    `An order can have at most ${MAX_ORDER_LINE_COUNT} lines`,
-  );
+export function createLinesSchema<Line extends z.ZodType>(
+  lineSchema: Line,
+): z.ZodArray<Line> {
+  return z
+    .array(lineSchema)
+    .min(1, 'Add at least one item')
+    .max(
+      MAX_ORDER_LINE_COUNT,
+      `An order can have at most ${MAX_ORDER_LINE_COUNT} lines`,
+    );
+}
+
+const lineRequestsSchema = createLinesSchema(
+  z.strictObject({itemId: idSchema, qty: quantitySchema}),
+);
 
 const lineQuantitySchema = z.strictObject({
   orderLineId: idSchema,

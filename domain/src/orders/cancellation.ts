@@ -10,8 +10,8 @@ import {assertActionAllowed} from './status';
 import {ALL_ACCOUNTS, refundSurplus} from './surplus';
 import type {OrderRecord} from './types';
 
-/** Reverses the sale and refunds everything except `cancellationFee`. */
-export function cancelOrder(
+/** Reverses the sale. Everything paid except `cancellationFee` is then owed to the customer. */
+export function markCancelled(
   order: OrderRecord,
   {reason = null, cancellationFee = 0}: CancelOrderInput,
   context: OrderContext,
@@ -40,10 +40,19 @@ export function cancelOrder(
       context,
     );
   }
-  cancelledOrder = appendHistory(
+  return appendHistory(
     cancelledOrder,
     {type: 'cancelled', detail: reason},
     context,
   );
+}
+
+/** Reverses the sale and refunds everything except `cancellationFee`. */
+export function cancelOrder(
+  order: OrderRecord,
+  input: CancelOrderInput,
+  context: OrderContext,
+): OrderRecord {
+  const cancelledOrder = markCancelled(order, input, context);
   return refundSurplus(cancelledOrder, {accounts: ALL_ACCOUNTS}, context);
 }

@@ -1,5 +1,5 @@
 import {ApiError} from '@dueback/domain/api/errors';
-import express, {type Express, type Response} from 'express';
+import express, {type Express, type Request, type Response} from 'express';
 import helmet from 'helmet';
 import {RateLimiterMemory} from 'rate-limiter-flexible';
 
@@ -9,7 +9,7 @@ import {createErrorHandler} from './errorHandler';
 import {FileDownload, sendFileDownload} from './fileDownload';
 import {readIdempotentRequest} from './idempotentRequest';
 import {readJsonBody, readMultipartBody} from './requestBody';
-import type {Route} from './route';
+import type {Access, ContextByAccess, Route} from './route';
 
 const RATE_LIMIT_WINDOW_SECONDS = 60;
 
@@ -23,6 +23,30 @@ async function sendResult(response: Response, result: unknown): Promise<void> {
     response.status(204).end();
   } else {
     response.json(result);
+  }
+}
+
+async function runRoute(
+  route: Route,
+  caller: ContextByAccess[Access],
+  request: Request,
+  response: Response,
+): Promise<void> {
+  try {
+    await (route.acceptsFile
+      ? readMultipartBody(request, response)
+      : readJsonBody(request, response));
+    const context = {
+      ...caller,
+      idempotentRequest: readIdempotentRequest(route, request),
+    };
+    response.status(route.successStatus ?? 200);
+    await sendResult(response, await route.invoke(context, request, response));
+  } catch (error) {
+    if (error instanceof ApiError) {
+      await route.onRefused?.({context: caller, request, error});
+    }
+    throw error;
   }
 }
 
@@ -49,18 +73,7 @@ export function createApp(
         route.access,
         request,
       );
-      await (route.acceptsFile
-        ? readMultipartBody(request, response)
-        : readJsonBody(request, response));
-      const context = {
-        ...caller,
-        idempotentRequest: readIdempotentRequest(route, request),
-      };
-      response.status(route.successStatus ?? 200);
-      await sendResult(
-        response,
-        await route.invoke(context, request, response),
-      );
+      await runRoute(route, caller, request, response);
     });
   }
 

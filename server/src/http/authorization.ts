@@ -4,16 +4,13 @@ import type {Request} from 'express';
 import type {RateLimiterMemory} from 'rate-limiter-flexible';
 
 import type {ServerContext} from '../context';
+import {authenticateApiKey} from '../modules/apiKeys/apiKeyService';
 import {authenticateAccessToken} from '../modules/auth/authService';
 import {consumeRateLimit} from './rateLimit';
 import type {Access, ContextByAccess} from './route';
 
-function readBearerToken(request: Request): string {
-  const token = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
-  if (!token) {
-    throw new ApiError('unauthenticated', 'Sign in to continue.');
-  }
-  return token;
+function readBearerToken(request: Request): string | undefined {
+  return /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
 }
 
 /** Identifies the caller, counts the request against its rate limit and checks its role. */
@@ -26,10 +23,16 @@ export async function authorizeRequest(
   if (access === 'public') {
     return server;
   }
-  const context = await authenticateAccessToken(
-    server,
-    readBearerToken(request),
-  );
+  const token = readBearerToken(request);
+  if (access === 'storefront') {
+    const storefrontContext = await authenticateApiKey(server, token);
+    await consumeRateLimit(requestLimiter, storefrontContext.apiKeyId);
+    return storefrontContext;
+  }
+  if (!token) {
+    throw new ApiError('unauthenticated', 'Sign in to continue.');
+  }
+  const context = await authenticateAccessToken(server, token);
   await consumeRateLimit(requestLimiter, context.user.id);
   if (access === 'admin') {
     assertAdmin(context.user);

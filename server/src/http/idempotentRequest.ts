@@ -13,6 +13,10 @@ export function readIdempotentRequest(
   route: Route,
   request: Request,
 ): IdempotentRequest | undefined {
+  // A storefront's repeats are identified by `externalRef`, and must not occupy staff keys.
+  if (route.access === 'storefront') {
+    return undefined;
+  }
   const key = request.get(HEADER_NAME);
   if (key === undefined && !route.requiresIdempotencyKey) {
     return undefined;
