@@ -1,0 +1,146 @@
+import type {CategoryIcon, Item} from '@dueback/domain/api/catalogue';
+import {memo, type ReactElement} from 'react';
+import {View} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+
+import {FadeInView} from '../../../components/FadeInView';
+import {ItemImage} from '../../../components/ItemImage';
+import {Row} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {selectCartQuantity} from '../../../features/cartSlice';
+import {useActiveLocation} from '../../../hooks/sessionHooks';
+import {useAppSelector} from '../../../hooks/storeHooks';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {createStyleHook} from '../../../theme/createStyleHook';
+import {radii, spacing} from '../../../theme/theme';
+import {AvailabilityBadge, describeAvailability} from './AvailabilityBadge';
+
+export const TILE_HEIGHT = 170;
+const IMAGE_HEIGHT = 66;
+const PRESSED_SCALE = 0.96;
+const PRESS_SPRING = {duration: 160};
+
+interface ItemTileProps {
+  item: Item;
+  icon: CategoryIcon | undefined;
+  /** Null when the item has no price. */
+  unitPrice: number | null;
+  /** Before the cart's units are subtracted. Undefined while the count is unknown. */
+  availableUnits: number | undefined;
+  isCountLoading: boolean;
+  onAdd(item: Item): void;
+}
+
+function ItemTileView({
+  item,
+  icon,
+  unitPrice,
+  availableUnits,
+  isCountLoading,
+  onAdd,
+}: ItemTileProps): ReactElement {
+  const {formatMoney} = useFormatters();
+  const styles = useStyles();
+  const locationId = useActiveLocation().id;
+  const cartQty = useAppSelector(state =>
+    selectCartQuantity(state, locationId, item.id),
+  );
+  const scale = useSharedValue(1);
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{scale: scale.get()}],
+  }));
+
+  const remainingUnits =
+    availableUnits === undefined
+      ? undefined
+      : Math.max(0, availableUnits - cartQty);
+  const isBlocked = remainingUnits === 0 || unitPrice === null;
+  const priceText =
+    unitPrice === null ? 'No price set' : formatMoney(unitPrice);
+  const cartText = cartQty > 0 ? `, ${cartQty} in cart` : '';
+
+  return (
+    <Animated.View style={[styles.container, animatedStyle]}>
+      <Touchable
+        aria-label={`Add ${item.name}, ${priceText}, ${describeAvailability(remainingUnits)}${cartText}`}
+        disabled={isBlocked}
+        onPress={() => onAdd(item)}
+        onPressIn={() => scale.set(withSpring(PRESSED_SCALE, PRESS_SPRING))}
+        onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
+        style={[styles.tile, cartQty > 0 && styles.selected]}>
+        <ItemImage
+          photoUrl={item.photoUrl}
+          icon={icon}
+          size={IMAGE_HEIGHT}
+          style={[styles.image, isBlocked && styles.blockedImage]}
+        />
+        <Text
+          variant="strong"
+          color={isBlocked ? 'textSecondary' : 'textPrimary'}
+          numberOfLines={2}
+          style={styles.name}>
+          {item.name}
+        </Text>
+        <Text
+          variant="heading"
+          color={isBlocked ? 'textSecondary' : 'accentText'}
+          numberOfLines={1}
+          adjustsFontSizeToFit>
+          {priceText}
+        </Text>
+        <Row gap="sm">
+          <AvailabilityBadge
+            units={remainingUnits}
+            isLoading={isCountLoading}
+          />
+        </Row>
+        {cartQty > 0 && (
+          <View style={styles.quantity}>
+            <FadeInView key={cartQty} offsetY={spacing.sm}>
+              <Text variant="strong" color="onAccent" align="center">
+                {cartQty}
+              </Text>
+            </FadeInView>
+          </View>
+        )}
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+/** Subscribes to its own cart quantity, so adding a unit re-renders no other tile. */
+export const ItemTile = memo(ItemTileView);
+
+const useStyles = createStyleHook(({colors, tints}) => ({
+  container: {flexGrow: 1},
+  tile: {
+    flexGrow: 1,
+    gap: spacing.xs,
+    padding: 10,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surface,
+    // A blocked tile is greyed by its colours, which keep the text readable.
+    opacity: 1,
+  },
+  selected: {borderColor: colors.accent},
+  image: {width: '100%', marginBottom: spacing.xs},
+  blockedImage: {opacity: 0.35, backgroundColor: tints.neutral},
+  name: {flexGrow: 1},
+  quantity: {
+    position: 'absolute',
+    top: spacing.lg,
+    right: spacing.lg,
+    minWidth: 28,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.accent,
+  },
+}));

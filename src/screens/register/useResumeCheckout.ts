@@ -1,0 +1,27 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useEffect, useState} from 'react';
+
+import {selectOpenCheckoutOrderId} from '../../features/cartSlice';
+import {useAppStore} from '../../hooks/storeHooks';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useGetOrderQuery} from '../../services/ordersApi';
+
+/** Reopens the Checkout that was open when the app was killed, once the server has said how its order stands. */
+export function useResumeCheckout(locationId: string): void {
+  const store = useAppStore();
+  const navigation = useAppNavigation();
+  const [orderId, setOrderId] = useState(() =>
+    selectOpenCheckoutOrderId(store.getState()),
+  );
+  const {currentData: order} = useGetOrderQuery(orderId ?? skipToken);
+
+  useEffect(() => {
+    if (!order) {
+      return;
+    }
+    setOrderId(null);
+    if (order.locationId === locationId) {
+      navigation.navigate('Checkout', {orderId: order.id});
+    }
+  }, [navigation, order, locationId]);
+}
