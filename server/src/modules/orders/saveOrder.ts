@@ -43,11 +43,9 @@ export interface OrderChange {
 
 /** A storefront has already taken the money, so short stock or a used-up coupon cannot refuse the change. */
 function isPaidByStorefront({previous, current}: OrderChange): boolean {
-  return current.tenders
-    .slice(previous?.tenders.length ?? 0)
-    .some(
-      tender => tender.type === 'payment' && tender.processor === 'storefront',
-    );
+  return current.history
+    .slice(previous?.history.length ?? 0)
+    .some(entry => entry.type === 'paid_online');
 }
 
 async function checkStock(
