@@ -2,10 +2,10 @@ import type {
   CreateCustomerInput,
   Customer,
   CustomerMatchQuery,
-  CustomerOrder,
   CustomerSummary,
   UpdateCustomerInput,
 } from '@dueback/domain/api/customers';
+import type {OrderSummary} from '@dueback/domain/api/orders';
 import type {Page} from '@dueback/domain/api/pagination';
 
 import {api, ORDER_CHANGE_TAGS} from './api';
@@ -34,7 +34,7 @@ const customersApi = api.injectEndpoints({
       providesTags: ['Order'],
     }),
     listCustomerOrders: build.infiniteQuery<
-      Page<CustomerOrder>,
+      Page<OrderSummary>,
       string,
       PageCursor
     >({

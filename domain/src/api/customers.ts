@@ -9,7 +9,6 @@ import {
   notesSchema,
   searchSchema,
 } from './fields';
-import type {OrderSummary} from './orders';
 import {pageQuerySchema} from './pagination';
 
 const phoneSchema = createTextSchema(MAX_PHONE_LENGTH).regex(
@@ -54,20 +53,6 @@ export interface Customer extends CreateCustomerInput {
 }
 
 export type CustomerContact = Pick<Customer, 'id' | 'name' | 'email' | 'phone'>;
-
-/** A row of `GET /customers/{id}/orders`. */
-export type CustomerOrder = Pick<
-  OrderSummary,
-  | 'id'
-  | 'number'
-  | 'locationId'
-  | 'status'
-  | 'startAt'
-  | 'endAt'
-  | 'total'
-  | 'lineSummary'
-  | 'balanceDue'
->;
 
 /** The response of `GET /customers/{id}/summary`, over the locations where the user works. */
 export interface CustomerSummary {

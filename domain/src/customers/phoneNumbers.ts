@@ -17,3 +17,11 @@ export function isSamePhoneNumber(left: string, right: string): boolean {
   );
   return leftDigits.slice(-digitCount) === rightDigits.slice(-digitCount);
 }
+
+/** Returns a `tel:` URL for the first number in `phone`, without any extension or remark after it. */
+export function buildPhoneUrl(phone: string): string {
+  const number =
+    /\+?[\s(]*\d[^a-z,;#]*/i.exec(phone.replace(/(\+.*)\(0\)/, '$1'))?.[0] ??
+    '';
+  return `tel:${number.replace(/[^\d+]/g, '')}`;
+}

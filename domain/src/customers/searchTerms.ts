@@ -3,18 +3,32 @@ import type {CustomerContact} from '../api/customers';
 import {foldText} from '../text';
 
 const MAX_TERM_LENGTH = 32;
+const SORT_KEY_LENGTH = 16;
 const MAX_PREFIX_COUNT = 6;
 const MIN_PHONE_SUFFIX_LENGTH = 4;
 /** The trailing digits that are the same with a country code, a trunk prefix or neither. */
 const SIGNIFICANT_PHONE_DIGIT_COUNT = 8;
 
+function truncateText(text: string, maxLength: number): string {
+  return [...text].slice(0, maxLength).join('');
+}
+
 function splitWords(text: string): string[] {
   const words = foldText(text)
     .replace(/['’]/g, '')
     .split(/[\s!-/:-@[-`{-~]+/);
-  return words
-    .filter(Boolean)
-    .map(word => [...word].slice(0, MAX_TERM_LENGTH).join(''));
+  return words.filter(Boolean).map(word => truncateText(word, MAX_TERM_LENGTH));
+}
+
+/** An e-mail domain stays one token with its "@", so that "co" does not match every ".com" address. */
+function splitTokens(text: string): string[] {
+  const domain = /@[\w.-]+/.exec(text)?.[0];
+  return domain
+    ? [
+        ...splitWords(text.replace(domain, ' ')),
+        truncateText(domain.toLowerCase(), MAX_TERM_LENGTH),
+      ]
+    : splitWords(text);
 }
 
 export function extractDigits(text: string): string {
@@ -25,7 +39,10 @@ export function getPhoneSearchTerm(phone: string): string {
   return extractDigits(phone).slice(-SIGNIFICANT_PHONE_DIGIT_COUNT);
 }
 
-/** Every suffix of the phone number is a term, so that any run of its digits matches. */
+/**
+ * Every suffix of the phone number is a term, so that any run of its digits matches.
+ * Each other term ends with the start of the name, so that equal words sort by name.
+ */
 export function listCustomerSearchTerms({
   name,
   email,
@@ -37,13 +54,11 @@ export function listCustomerSearchTerms({
     .filter(
       suffix => suffix === digits || suffix.length >= MIN_PHONE_SUFFIX_LENGTH,
     );
-  return [
-    ...new Set([
-      ...splitWords(name),
-      ...splitWords(email ?? ''),
-      ...phoneSuffixes,
-    ]),
-  ];
+  const sortKey = truncateText(splitWords(name).join(' '), SORT_KEY_LENGTH);
+  const wordTerms = [...splitTokens(name), ...splitTokens(email ?? '')].map(
+    token => `${token} ${sortKey}`.trimEnd(),
+  );
+  return [...new Set([...wordTerms, ...phoneSuffixes])];
 }
 
 /** A number pasted from a contacts app can contain Unicode dashes and direction marks. */
@@ -57,5 +72,5 @@ export function isPhoneSearch(search: string): boolean {
 export function listSearchPrefixes(search: string): string[] {
   return isPhoneSearch(search)
     ? [getPhoneSearchTerm(search)]
-    : splitWords(search).slice(0, MAX_PREFIX_COUNT);
+    : splitTokens(search).slice(0, MAX_PREFIX_COUNT);
 }

@@ -5,18 +5,20 @@ import type {
   CustomerMatchQuery,
 } from '@dueback/domain/api/customers';
 import type {Page} from '@dueback/domain/api/pagination';
+import {ERASED_CUSTOMER_FIELDS} from '@dueback/domain/customers/erasure';
 import {isSamePhoneNumber} from '@dueback/domain/customers/phoneNumbers';
-import {
-  getPhoneSearchTerm,
-  listCustomerSearchTerms,
-  listSearchPrefixes,
-} from '@dueback/domain/customers/searchTerms';
+import {getPhoneSearchTerm} from '@dueback/domain/customers/searchTerms';
 import type {SelectQueryBuilder} from 'kysely';
 
 import type {BusinessScope} from '../../context';
 import {NAME_ORDER, selectPage} from '../../database/pagination';
 import type {Tables} from '../../database/tables';
-import {escapeLikePattern} from '../../database/values';
+import {
+  deleteSearchTerms,
+  insertSearchTerms,
+  listSearchPatterns,
+  selectSearchResultPage,
+} from './customerSearchRepository';
 
 const MAX_CONTACT_MATCH_COUNT = 20;
 
@@ -36,10 +38,7 @@ export function selectMatchingCustomerIds(
   {database, businessId}: BusinessScope,
   search: string,
 ): SelectQueryBuilder<Tables, 'customerSearchTerms', {customerId: string}> {
-  // No term is empty, so a search without letters or digits matches nobody.
-  const [firstPattern = '', ...otherPatterns] = listSearchPrefixes(search).map(
-    prefix => `${escapeLikePattern(prefix)}%`,
-  );
+  const [firstPattern, ...otherPatterns] = listSearchPatterns(search);
   const termQuery = database
     .selectFrom('customerSearchTerms')
     .select('customerId')
@@ -51,19 +50,25 @@ export function selectMatchingCustomerIds(
   );
 }
 
-export function selectCustomerPage(
+/** Sorted by name, or for a search by the matched word and then by name. */
+export async function selectCustomerPage(
   scope: BusinessScope,
   filter: CustomerListQuery,
 ): Promise<Page<Customer>> {
-  let query = selectCustomers(scope);
-  if (filter.search) {
-    query = query.where(
-      'id',
-      'in',
-      selectMatchingCustomerIds(scope, filter.search),
-    );
+  if (!filter.search) {
+    return selectPage(selectCustomers(scope), filter, NAME_ORDER);
   }
-  return selectPage(query, filter, NAME_ORDER);
+  const {data: ids, nextCursor} = await selectSearchResultPage(
+    scope,
+    filter.search,
+    filter,
+  );
+  const customers =
+    ids.length > 0
+      ? await selectCustomers(scope).where('id', 'in', ids).execute()
+      : [];
+  customers.sort((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id));
+  return {data: customers, nextCursor};
 }
 
 export function findCustomer(
@@ -122,22 +127,6 @@ export function findCustomerContact(
     .executeTakeFirst();
 }
 
-async function insertSearchTerms(
-  {database, businessId}: BusinessScope,
-  customers: readonly Customer[],
-): Promise<void> {
-  const rows = customers.flatMap(customer =>
-    listCustomerSearchTerms(customer).map(term => ({
-      businessId,
-      term,
-      customerId: customer.id,
-    })),
-  );
-  if (rows.length > 0) {
-    await database.insertInto('customerSearchTerms').values(rows).execute();
-  }
-}
-
 /** `customers` must not be empty. */
 export async function insertCustomers(
   transaction: BusinessScope,
@@ -161,10 +150,20 @@ export async function updateCustomerRow(
     .where('businessId', '=', businessId)
     .where('id', '=', customer.id)
     .execute();
-  await database
-    .deleteFrom('customerSearchTerms')
-    .where('businessId', '=', businessId)
-    .where('customerId', '=', customer.id)
-    .execute();
+  await deleteSearchTerms(transaction, customer.id);
   await insertSearchTerms(transaction, [customer]);
+}
+
+export async function eraseCustomerRow(
+  transaction: BusinessScope,
+  id: string,
+  erasedAt: Date,
+): Promise<void> {
+  await transaction.database
+    .updateTable('customers')
+    .set({...ERASED_CUSTOMER_FIELDS, erasedAt})
+    .where('businessId', '=', transaction.businessId)
+    .where('id', '=', id)
+    .execute();
+  await deleteSearchTerms(transaction, id);
 }

@@ -4,8 +4,11 @@ import {
   customerMatchQuerySchema,
   updateCustomerSchema,
 } from '@dueback/domain/api/customers';
+import {pageQuerySchema} from '@dueback/domain/api/pagination';
 
 import {defineRoute, type Route} from '../../http/route';
+import {eraseCustomer} from './customerErasureService';
+import {getCustomerSummary, listCustomerOrders} from './customerHistoryService';
 import {findCustomersByContact, selectCustomerPage} from './customerRepository';
 import {
   createCustomer,
@@ -50,5 +53,24 @@ export const customerRoutes: Route[] = [
     access: 'staff',
     bodySchema: updateCustomerSchema,
     handle: ({context, id, body}) => updateCustomer(context, id, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/customers/:id/summary',
+    access: 'staff',
+    handle: ({context, id}) => getCustomerSummary(context, id),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/customers/:id/orders',
+    access: 'staff',
+    querySchema: pageQuerySchema,
+    handle: ({context, id, query}) => listCustomerOrders(context, id, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/customers/:id/erase',
+    access: 'admin',
+    handle: ({context, id}) => eraseCustomer(context, id),
   }),
 ];

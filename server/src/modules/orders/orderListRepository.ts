@@ -4,8 +4,10 @@ import type {
   OrderStatusFilter,
   OrderSummary,
 } from '@dueback/domain/api/orders';
-import type {Page} from '@dueback/domain/api/pagination';
+import type {Page, PageQuery} from '@dueback/domain/api/pagination';
 import {
+  type Expression,
+  expressionBuilder,
   type RawBuilder,
   type SelectQueryBuilder,
   sql,
@@ -17,6 +19,10 @@ import {selectPage} from '../../database/pagination';
 import type {Tables} from '../../database/tables';
 import {selectMatchingCustomerIds} from '../customers/customerRepository';
 import {convertOrderHeader, ORDER_HEADER_COLUMNS} from './orderRepository';
+
+export type StoredOrderSummary = Omit<OrderSummary, 'hasShortage'>;
+
+const buildCondition = expressionBuilder<Tables, 'orders'>();
 
 /** These lists show the next event first; the others show the latest order first. */
 const ASCENDING_FILTERS: (OrderStatusFilter | undefined)[] = [
@@ -69,13 +75,13 @@ function selectMatchingOrderIds(
     : textMatches;
 }
 
-export async function selectOrderPage(
-  scope: BusinessScope,
-  filter: OrderListQuery,
-  now: Date,
-): Promise<Page<Omit<OrderSummary, 'hasShortage'>>> {
-  const {database, businessId} = scope;
-  let query = database
+async function selectSummaryPage(
+  {database, businessId}: BusinessScope,
+  conditions: Expression<SqlBool>[],
+  pageQuery: PageQuery,
+  direction: 'asc' | 'desc',
+): Promise<Page<StoredOrderSummary>> {
+  const query = database
     .selectFrom('orders')
     .leftJoin('customers', 'customers.id', 'orders.customerId')
     .select(ORDER_HEADER_COLUMNS)
@@ -95,34 +101,12 @@ export async function selectOrderPage(
       'customers.phone',
     ])
     .where('orders.businessId', '=', businessId)
-    .where('orders.locationId', '=', filter.locationId)
-    .where(buildStatusCondition(filter.statusFilter, now));
-  if (filter.search) {
-    const matches = selectMatchingOrderIds(
-      scope,
-      filter.locationId,
-      filter.search,
-    );
-    query = query.where(
-      'orders.id',
-      'in',
-      database.selectFrom(matches.as('matches')).select('id'),
-    );
-  }
-  if (filter.itemId) {
-    const reservingOrderIds = database
-      .selectFrom('reservations')
-      .select('orderId')
-      .where('locationId', '=', filter.locationId)
-      .where('itemId', '=', filter.itemId)
-      .where('state', 'in', ['booked', 'out']);
-    query = query.where('orders.id', 'in', reservingOrderIds);
-  }
-  const page = await selectPage(query, filter, {
+    .where(buildCondition.and(conditions));
+  const page = await selectPage(query, pageQuery, {
     column: 'orders.listAt',
     columnType: 'instant',
     idColumn: 'orders.id',
-    direction: ASCENDING_FILTERS.includes(filter.statusFilter) ? 'asc' : 'desc',
+    direction,
     getValue: row => row.listAt,
   });
   const data = page.data.map(({listAt, name, email, phone, ...row}) => ({
@@ -132,6 +116,60 @@ export async function selectOrderPage(
       row.customerId && name ? {id: row.customerId, name, email, phone} : null,
   }));
   return {...page, data};
+}
+
+export function selectOrderPage(
+  scope: BusinessScope,
+  filter: OrderListQuery,
+  now: Date,
+): Promise<Page<StoredOrderSummary>> {
+  const {database} = scope;
+  const conditions = [
+    buildCondition('orders.locationId', '=', filter.locationId),
+    buildStatusCondition(filter.statusFilter, now),
+  ];
+  if (filter.search) {
+    const matches = selectMatchingOrderIds(
+      scope,
+      filter.locationId,
+      filter.search,
+    );
+    const matchingIds = database.selectFrom(matches.as('matches')).select('id');
+    conditions.push(buildCondition('orders.id', 'in', matchingIds));
+  }
+  if (filter.itemId) {
+    const reservingOrderIds = database
+      .selectFrom('reservations')
+      .select('orderId')
+      .where('locationId', '=', filter.locationId)
+      .where('itemId', '=', filter.itemId)
+      .where('state', 'in', ['booked', 'out']);
+    conditions.push(buildCondition('orders.id', 'in', reservingOrderIds));
+  }
+  const isAscending = ASCENDING_FILTERS.includes(filter.statusFilter);
+  return selectSummaryPage(
+    scope,
+    conditions,
+    filter,
+    isAscending ? 'asc' : 'desc',
+  );
+}
+
+/** `locationIds` must not be empty; undefined means every location. */
+export function selectCustomerOrderPage(
+  scope: BusinessScope,
+  customerId: string,
+  locationIds: readonly string[] | undefined,
+  pageQuery: PageQuery,
+): Promise<Page<StoredOrderSummary>> {
+  const conditions = [
+    buildCondition('orders.customerId', '=', customerId),
+    buildCondition('orders.listGroup', '<>', 'unlisted'),
+  ];
+  if (locationIds) {
+    conditions.push(buildCondition('orders.locationId', 'in', locationIds));
+  }
+  return selectSummaryPage(scope, conditions, pageQuery, 'desc');
 }
 
 export function countActiveOrders(

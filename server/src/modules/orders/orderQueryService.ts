@@ -8,6 +8,7 @@ import type {
 } from '@dueback/domain/api/orders';
 import type {Page} from '@dueback/domain/api/pagination';
 import {listOrderShortages} from '@dueback/domain/availability/shortage';
+import {groupBy} from '@dueback/domain/collections';
 import {presentOrder} from '@dueback/domain/orders/presentation';
 import type {OrderRecord} from '@dueback/domain/orders/types';
 
@@ -16,7 +17,11 @@ import {readSnapshot} from '../../database/transaction';
 import {findCustomerContact} from '../customers/customerRepository';
 import {requireLocation} from '../locations/locationService';
 import {findBookedItemStock} from '../stock/availabilityService';
-import {countActiveOrders, selectOrderPage} from './orderListRepository';
+import {
+  countActiveOrders,
+  selectOrderPage,
+  type StoredOrderSummary,
+} from './orderListRepository';
 import {findOrder} from './orderRepository';
 
 /** Adds the customer and the current shortages to a stored order. */
@@ -49,26 +54,39 @@ export function getOrder(context: BusinessContext, id: string): Promise<Order> {
   });
 }
 
+export async function addShortageFlags(
+  context: BusinessContext,
+  page: Page<StoredOrderSummary>,
+): Promise<Page<OrderSummary>> {
+  const now = context.getCurrentTime();
+  const confirmedOrders = page.data.filter(
+    order => order.status === 'confirmed',
+  );
+  const shortOrderIds: string[] = [];
+  for (const [locationId, orders] of groupBy(
+    confirmedOrders,
+    order => order.locationId,
+  )) {
+    const orderIds = orders.map(order => order.id);
+    const stocks = await findBookedItemStock(context, locationId, orderIds);
+    shortOrderIds.push(
+      ...orderIds.filter(id => listOrderShortages(id, stocks, now).length > 0),
+    );
+  }
+  const data = page.data.map(order => ({
+    ...order,
+    hasShortage: shortOrderIds.includes(order.id),
+  }));
+  return {...page, data};
+}
+
 export async function listOrders(
   context: StaffContext,
   query: OrderListQuery,
 ): Promise<Page<OrderSummary>> {
   await requireLocation(context, query.locationId);
-  const now = context.getCurrentTime();
-  const page = await selectOrderPage(context, query, now);
-  const confirmedOrderIds = page.data
-    .filter(order => order.status === 'confirmed')
-    .map(order => order.id);
-  const stocks = await findBookedItemStock(
-    context,
-    query.locationId,
-    confirmedOrderIds,
-  );
-  const data = page.data.map(order => ({
-    ...order,
-    hasShortage: listOrderShortages(order.id, stocks, now).length > 0,
-  }));
-  return {...page, data};
+  const page = await selectOrderPage(context, query, context.getCurrentTime());
+  return addShortageFlags(context, page);
 }
 
 export async function getOrderCounts(

@@ -1,0 +1,52 @@
+import type {CustomerSummary} from '@dueback/domain/api/customers';
+import {sql} from 'kysely';
+
+import type {BusinessScope} from '../../context';
+
+/** A swap is not a return. */
+const HAS_LATE_RETURN = sql`exists (
+  select 1 from unit_returns
+  where unit_returns.order_id = orders.id and replacement_item_id is null
+    and timestampdiff(minute, orders.end_at, returned_at) > locations.late_grace_minutes)`;
+
+/** `locationIds` must not be empty; undefined means every location. */
+export function summarizeCustomerOrders(
+  {database, businessId}: BusinessScope,
+  customerId: string,
+  locationIds: readonly string[] | undefined,
+): Promise<CustomerSummary> {
+  let query = database
+    .selectFrom('orders')
+    .innerJoin('locations', 'locations.id', 'orders.locationId')
+    .select([
+      sql<number>`coalesce(sum(status in ('confirmed', 'out', 'returned')), 0)`.as(
+        'rentalCount',
+      ),
+      sql<number>`coalesce(sum(${HAS_LATE_RETURN}), 0)`.as('lateReturnCount'),
+      sql<number>`coalesce(sum(if(status = 'draft', 0, greatest(balance_due, 0))), 0)`.as(
+        'balanceDue',
+      ),
+      sql<number>`coalesce(sum(refund_due + refund_pending), 0)`.as(
+        'refundDue',
+      ),
+    ])
+    .where('orders.businessId', '=', businessId)
+    .where('orders.customerId', '=', customerId);
+  if (locationIds) {
+    query = query.where('orders.locationId', 'in', locationIds);
+  }
+  return query.executeTakeFirstOrThrow();
+}
+
+export async function findCustomerOrderIds(
+  {database, businessId}: BusinessScope,
+  customerId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('orders')
+    .select('id')
+    .where('businessId', '=', businessId)
+    .where('customerId', '=', customerId)
+    .execute();
+  return rows.map(row => row.id);
+}
