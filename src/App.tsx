@@ -3,6 +3,7 @@ import {persistStore} from 'redux-persist';
 import {PersistGate} from 'redux-persist/integration/react';
 
 import {AppProviders} from './AppProviders';
+import {ErrorBoundary} from './components/ErrorBoundary';
 import type {DeviceServices} from './device/DeviceServices';
 import {RootNavigator} from './navigation/RootNavigator';
 import {createStore} from './store';
@@ -19,7 +20,9 @@ export function App({deviceServices}: AppProps): ReactElement {
     <PersistGate persistor={persistor}>
       <AppProviders deviceServices={deviceServices} store={store}>
         <ConnectivityMonitor />
-        <RootNavigator />
+        <ErrorBoundary crashReporter={deviceServices.crashReporter}>
+          <RootNavigator />
+        </ErrorBoundary>
       </AppProviders>
     </PersistGate>
   );

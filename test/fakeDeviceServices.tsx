@@ -96,7 +96,10 @@ export function createFakeDeviceServices() {
     filePicker: {
       pickSpreadsheet: jest.fn(async (): Promise<PickedFile | null> => null),
     },
-    sharing: {shareFile: jest.fn(async () => {})},
+    sharing: {
+      shareFile: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
+    },
   } satisfies DeviceServices & {notifier: {pressNotification: unknown}};
 }
 

@@ -72,5 +72,8 @@ export const browserDeviceServices: DeviceServices = {
   printer,
   photoPicker: {pickPhoto: () => pickFile('image/*')},
   filePicker: {pickSpreadsheet: () => pickFile('.csv,.tsv,.txt,.xlsx')},
-  sharing: {shareFile: downloadFile},
+  sharing: {
+    shareFile: downloadFile,
+    shareText: text => navigator.clipboard.writeText(text),
+  },
 };

@@ -95,6 +95,7 @@ export interface SharedFile {
 export interface Sharing {
   /** Opens the share sheet. Also resolves when the user dismisses it. */
   shareFile(file: SharedFile): Promise<void>;
+  shareText(text: string): Promise<void>;
 }
 
 /**

@@ -33,7 +33,11 @@ it.each([
   ['an error page of a proxy', new RawResponse(502, '<html></html>')],
   ['a captive portal', new RawResponse(200, '<html></html>')],
 ])('shows the banner after %s', async (_description, reply) => {
-  await renderStatus({'GET /me': reply, 'GET /locations': reply});
+  await renderStatus({
+    'GET /me': reply,
+    'GET /locations': reply,
+    'GET /orders/events': reply,
+  });
 
   expect(await screen.findByText(BANNER_TEXT)).toBeOnTheScreen();
 });
@@ -42,6 +46,7 @@ it('refetches once the health probe succeeds', async () => {
   const {apiStub} = await renderStatus({
     'GET /me': NETWORK_ERROR,
     'GET /locations': NETWORK_ERROR,
+    'GET /orders/events': NETWORK_ERROR,
   });
   await screen.findByText(BANNER_TEXT);
 

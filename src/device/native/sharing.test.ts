@@ -22,3 +22,12 @@ it.each([
     expect.objectContaining(expectedOptions),
   );
 });
+
+it('shares text as a message', async () => {
+  await sharing.shareText('API key: 123');
+
+  expect(Share.open).toHaveBeenLastCalledWith({
+    message: 'API key: 123',
+    failOnCancel: false,
+  });
+});

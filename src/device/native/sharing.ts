@@ -21,4 +21,8 @@ async function shareFile({
   });
 }
 
-export const sharing: Sharing = {shareFile};
+async function shareText(text: string): Promise<void> {
+  await Share.open({message: text, failOnCancel: false});
+}
+
+export const sharing: Sharing = {shareFile, shareText};

@@ -1,0 +1,27 @@
+import {NavigationContainerRefContext} from '@react-navigation/native';
+import {useContext, useEffect} from 'react';
+
+import {drawerBadgeChanged} from '../features/drawerBadgesSlice';
+import {useAppDispatch, useAppSelector} from '../hooks/storeHooks';
+import {ordersSeen, selectUnseenOrderCount} from './orderSyncSlice';
+
+/** Shows the count of new online orders in the drawer until Orders is on screen. */
+export function useOrdersBadge(): void {
+  const dispatch = useAppDispatch();
+  const navigation = useContext(NavigationContainerRefContext);
+  const count = useAppSelector(selectUnseenOrderCount);
+
+  useEffect(() => {
+    function clearIfSeen(): void {
+      if (
+        navigation?.isReady() &&
+        navigation.getCurrentRoute()?.name === 'Orders'
+      ) {
+        dispatch(ordersSeen());
+      }
+    }
+    dispatch(drawerBadgeChanged({routeName: 'Orders', count}));
+    clearIfSeen();
+    return navigation?.addListener('state', clearIfSeen);
+  }, [count, dispatch, navigation]);
+}
