@@ -1,3 +1,5 @@
+import {cp} from 'node:fs/promises';
+
 import {build} from 'esbuild';
 
 import manifest from './package.json' with {type: 'json'};
@@ -18,3 +20,10 @@ await build({
   sourcemap: true,
   external: externalPackages,
 });
+
+// pdf/renderPdf.ts resolves fonts/ from its own URL, which becomes the bundle's.
+await cp(
+  new URL('src/pdf/fonts', import.meta.url),
+  new URL('dist/fonts', import.meta.url),
+  {recursive: true},
+);

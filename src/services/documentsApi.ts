@@ -24,6 +24,7 @@ const documentsApi = api.injectEndpoints({
     signAgreement: build.mutation<Order, OrderRequest & SignAgreementInput>({
       query: ({orderId, ...body}) => ({
         url: `/orders/${orderId}/agreement`,
+        isIdempotent: true,
         method: 'POST',
         body,
       }),

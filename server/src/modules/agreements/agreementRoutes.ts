@@ -1,3 +1,34 @@
-import type {Route} from '../../http/route';
+import {
+  emailDocumentSchema,
+  signAgreementSchema,
+} from '@dueback/domain/api/documents';
 
-export const agreementRoutes: Route[] = [];
+import {defineRoute, type Route} from '../../http/route';
+import {
+  downloadAgreementPdf,
+  emailAgreement,
+  signAgreement,
+} from './agreementService';
+
+export const agreementRoutes: Route[] = [
+  defineRoute({
+    method: 'post',
+    path: '/orders/:id/agreement',
+    access: 'staff',
+    bodySchema: signAgreementSchema,
+    handle: ({context, id, body}) => signAgreement(context, id, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/orders/:id/agreement/pdf',
+    access: 'staff',
+    handle: ({context, id}) => downloadAgreementPdf(context, id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/orders/:id/agreement/email',
+    access: 'staff',
+    bodySchema: emailDocumentSchema,
+    handle: ({context, id, body}) => emailAgreement(context, id, body),
+  }),
+];
