@@ -68,12 +68,13 @@ export function usePeriodEditor({
     }
   }
 
-  function handleConfirm(instant: string): unknown {
+  function handleConfirm(instant: string): void {
     setPickerField(null);
     if (pickerField === 'endAt') {
-      return setEnd(instant);
+      setEnd(instant);
+    } else {
+      setStart(instant === now.toISOString() ? null : instant);
     }
-    return setStart(instant === now.toISOString() ? null : instant);
   }
 
   return {
