@@ -4,11 +4,14 @@ import {
   checkInAtHour,
   createConfirmedOrder,
   createContext,
+  createDraft,
   createOutOrder,
+  payOrder,
 } from '../../test/orderFixtures';
 import {calculateOrderBalance} from './balance';
 import {addDamageFee, voidPayment, writeOffBalance} from './corrections';
 import {deriveLedgerEntries} from './ledger';
+import {approveTender} from './settlement';
 
 const voidFirstPayment = (order, hours) =>
   voidPayment(order, {paymentId: order.payments[0].id}, createContext({hours}));
@@ -20,6 +23,20 @@ describe('voiding a payment', () => {
     expect(calculateOrderBalance(voidFirstPayment(order, 1)).amountDue).toBe(
       7000,
     );
+  });
+
+  it('offsets only the approved part of a partial approval', () => {
+    const pendingOrder = payOrder(createDraft({item: {depositAmount: 5000}}), {
+      method: 'card',
+    });
+    const paidOrder = approveTender(
+      pendingOrder,
+      pendingOrder.tenders[0].id,
+      {approvedAmount: 500},
+      createContext(),
+    );
+
+    expect(voidFirstPayment(paidOrder, 1).tenders[1].amount).toBe(500);
   });
 
   it('is refused a second time', () => {

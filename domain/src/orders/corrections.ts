@@ -59,7 +59,9 @@ export function voidPayment(
     );
   }
   const parts = order.payments
-    .filter(payment => payment.tenderId === tender.id)
+    .filter(
+      ({tenderId, status}) => tenderId === tender.id && status === 'succeeded',
+    )
     .map(({kind, amount}): TenderPart => ({
       kind: kind === 'deposit' ? 'deposit_refund' : 'refund',
       amount,
