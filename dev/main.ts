@@ -3,12 +3,15 @@ import {spawn} from 'node:child_process';
 import {parseConfig} from '../server/src/config';
 import {createLogger} from '../server/src/logger';
 import {startServer} from '../server/src/server';
+import {startControlPanel} from './controlPanel/controlPanel';
 import {ensureDatabase, getConfiguredDatabaseName} from './database';
 import {startMailInbox} from './mailInbox';
 import {serveLivePreview} from './previewServer';
+import {connectSampleBusiness} from './seed/connectSimulator';
 import {TEST_LOGINS, TEST_PASSWORD} from './seed/logins';
 import {seedEmptyDatabase} from './seed/seed';
 import {createServerEnvironment, SETUP_CODE} from './serverEnvironment';
+import {startPersistentSimulator} from './terminal/persistentSimulator';
 
 const DEFAULT_DATABASE_NAME = 'dueback_dev';
 const METRO_PORT = process.env.RCT_METRO_PORT ?? '8081';
@@ -39,8 +42,10 @@ function printSection(
 }
 
 async function startDevelopment(): Promise<void> {
-  const databaseUrl = await ensureDatabase(
-    getConfiguredDatabaseName() || DEFAULT_DATABASE_NAME,
+  const databaseName = getConfiguredDatabaseName() || DEFAULT_DATABASE_NAME;
+  const databaseUrl = await ensureDatabase(databaseName);
+  const simulator = await startPersistentSimulator(
+    `.cache/terminal/${databaseName}.json`,
   );
   const inbox = await startMailInbox();
   const config = parseConfig({
@@ -56,11 +61,14 @@ async function startDevelopment(): Promise<void> {
     getCurrentTime: () => new Date(),
   });
   const apiUrl = `http://127.0.0.1:${server.port}`;
+  await connectSampleBusiness(server.context, simulator);
+  const controlPanel = await startControlPanel({simulator, inbox, apiUrl});
   const preview = await serveLivePreview(apiUrl);
   startMetro();
 
   printSection('Dueback is running', [
     ['Browser preview', preview.url],
+    ['Card reader and inbox', controlPanel.url],
     ['API', apiUrl],
     ['Metro', `http://127.0.0.1:${METRO_PORT}`],
     ['Setup code', SETUP_CODE],

@@ -21,6 +21,7 @@ export interface SampleCategory {
   ][];
 }
 
+export const SAMPLE_MERCHANT_ACCOUNT_ID = 'TidewaterPOS';
 export const SAMPLE_BUSINESS_NAME = 'Tidewater Rentals';
 
 export const SAMPLE_LOCATIONS: CreateLocationInput[] = [

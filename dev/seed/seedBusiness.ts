@@ -25,6 +25,7 @@ import {
   SAMPLE_CATEGORIES,
   SAMPLE_CUSTOMERS,
   SAMPLE_LOCATIONS,
+  SAMPLE_MERCHANT_ACCOUNT_ID,
 } from './sampleData';
 
 type Login = Pick<User, 'email' | 'displayName'>;
@@ -112,7 +113,7 @@ export async function seedSampleBusiness(
   );
   await connectMerchantAccount(admin, {
     type: 'standalone',
-    merchantAccountId: 'TidewaterPOS',
+    merchantAccountId: SAMPLE_MERCHANT_ACCOUNT_ID,
   });
   const locations = await Promise.all(
     SAMPLE_LOCATIONS.map(location => createLocation(admin, location)),

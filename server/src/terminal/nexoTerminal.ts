@@ -27,6 +27,7 @@ const QUERY_TIMEOUT_MS = 12_000;
 
 type Failure =
   | ConnectionFailure
+  | 'unreadable_credentials'
   | 'unauthorized'
   | 'forbidden'
   | 'wrong_address'
@@ -47,6 +48,8 @@ const MESSAGE_BY_FAILURE: Record<Failure, string> = {
   untrusted_certificate:
     'The Terminal API address has an invalid security certificate. An Admin can check it in Settings.',
   interrupted: 'Your payment provider did not answer. Try again in a moment.',
+  unreadable_credentials:
+    'The saved address and API key can no longer be read. An Admin must enter them again in Settings.',
   unauthorized:
     'Your payment provider refused the API key. An Admin can enter it again in Settings.',
   forbidden:
@@ -58,8 +61,9 @@ const MESSAGE_BY_FAILURE: Record<Failure, string> = {
 };
 
 export interface NexoConnection {
-  endpointUrl: string;
-  apiKey: string;
+  /** Null, like `apiKey`, when the stored value cannot be decrypted. */
+  endpointUrl: string | null;
+  apiKey: string | null;
   merchantAccountId: string;
   readerId: string;
   allowedIps: readonly string[];
@@ -77,6 +81,9 @@ async function sendMessage(
   timeoutMs = QUERY_TIMEOUT_MS,
 ): Promise<NexoReply> {
   const {endpointUrl, apiKey, merchantAccountId, readerId} = connection;
+  if (!endpointUrl || !apiKey) {
+    return {failure: 'unreadable_credentials'};
+  }
   const result = await postJson({
     url: endpointUrl
       .replaceAll('{merchantAccountId}', escapeUrlSegment(merchantAccountId))

@@ -145,6 +145,15 @@ describe('the connection test', () => {
       'reader is not responding',
       () => fixture.simulator.disconnectReader(fixture.store.location.readerId),
     ],
+    [
+      'can no longer be read',
+      () =>
+        server.context.database
+          .updateTable('terminalAccounts')
+          .set({encryptedApiKey: 'undecryptable'})
+          .where('businessId', '=', fixture.store.login.business.id)
+          .execute(),
+    ],
     ['order #1001', () => fixture.startPayment()],
     [
       'Pair a card reader in Settings',

@@ -9,7 +9,12 @@ import type {BusinessContext} from '../../context';
 import {incrementCounter} from '../../database/counters';
 import {createId} from '../../database/ids';
 import {runTransaction} from '../../database/transaction';
-import {decryptText, encryptText, hashText} from '../../secrets';
+import {
+  decryptText,
+  encryptText,
+  hashText,
+  type SecretKeys,
+} from '../../secrets';
 import {createNexoTerminal} from '../../terminal/nexoTerminal';
 import {isPermittedUrl} from '../../terminal/outboundHttp';
 import type {PaymentTerminal} from '../../terminal/paymentTerminal';
@@ -97,6 +102,14 @@ export async function connectMerchantAccount(
   return getMerchantAccountStatus(context);
 }
 
+/** Returns null for a credential that is absent, or was stored under another `APP_SECRET`. */
+export async function decryptCredential(
+  keys: SecretKeys,
+  ciphertext: string | null,
+): Promise<string | null> {
+  return ciphertext && decryptText(keys, ciphertext).catch(() => null);
+}
+
 export async function openTerminal(
   {config, keys}: BusinessContext,
   account: TerminalAccount,
@@ -104,8 +117,8 @@ export async function openTerminal(
   signal?: AbortSignal,
 ): Promise<PaymentTerminal> {
   return createNexoTerminal({
-    endpointUrl: await decryptText(keys, account.encryptedEndpointUrl),
-    apiKey: await decryptText(keys, account.encryptedApiKey),
+    endpointUrl: await decryptCredential(keys, account.encryptedEndpointUrl),
+    apiKey: await decryptCredential(keys, account.encryptedApiKey),
     merchantAccountId: account.merchantAccountId,
     readerId,
     allowedIps: config.outboundAllowedIps,

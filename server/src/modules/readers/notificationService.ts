@@ -5,13 +5,13 @@ import {requireTender} from '@dueback/domain/orders/tenders';
 import type {BusinessContext, ServerContext} from '../../context';
 import {enqueueJob, type Job} from '../../jobs/jobRepository';
 import {calculateBackoffMs, type JobResult} from '../../jobs/jobRunner';
-import {decryptText} from '../../secrets';
 import {
   hasValidSignature,
   type NotificationBatch,
   parseRefundFailure,
   type RefundFailure,
 } from '../../terminal/nexoNotifications';
+import {decryptCredential} from '../merchantAccount/merchantAccountService';
 import {listTerminalAccounts} from '../merchantAccount/terminalAccountRepository';
 import {changeOrder} from '../orders/orderService';
 import {
@@ -24,15 +24,12 @@ export const REFUND_FAILURE_JOB_TYPE = 'refund_failure';
 /** Includes earlier accounts, whose refunds can still fail. */
 async function loadHmacKeys(context: BusinessContext): Promise<string[]> {
   const accounts = await listTerminalAccounts(context);
-  // A key stored under an earlier APP_SECRET cannot be decrypted, and must not block the others.
-  const results = await Promise.allSettled(
-    accounts.flatMap(({encryptedHmacKey}) =>
-      encryptedHmacKey ? [decryptText(context.keys, encryptedHmacKey)] : [],
+  const hmacKeys = await Promise.all(
+    accounts.map(account =>
+      decryptCredential(context.keys, account.encryptedHmacKey),
     ),
   );
-  return results.flatMap(result =>
-    result.status === 'fulfilled' ? [result.value] : [],
-  );
+  return hmacKeys.filter(hmacKey => hmacKey !== null);
 }
 
 /** Returns false when `failure` may belong to a refund whose acceptance is not recorded yet. */

@@ -131,6 +131,19 @@ describe('a disconnect during a payment', () => {
     ]);
   });
 
+  it('reverses an offline approval after a retry on the same reader', async () => {
+    const order = await disconnectPayment();
+    fixture.simulator.finishTransactions();
+    fixture.simulator.reconnectReaders();
+
+    await payByReader(fixture.store, order);
+
+    expect(await getNetAmounts(order)).toEqual({
+      recorded: 2000,
+      captured: 2000,
+    });
+  });
+
   it('reverses the tip of a late approval too', async () => {
     const order = await payNewOrder({fault: 'disconnect', tipAmount: 300});
 

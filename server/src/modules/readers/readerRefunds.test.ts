@@ -3,6 +3,7 @@ import {describe, expect, it} from 'vitest';
 
 import {buildNotification} from '../../../../dev/terminal/acquirer';
 import {setUpReaderStore} from '../../../test/readerStore';
+import {settleTender} from './readerJobs';
 
 const fixture = setUpReaderStore();
 const {payNewOrder, refundOrder, getNetAmounts, waitUntilSettled} = fixture;
@@ -114,6 +115,17 @@ describe('a refund with an unknown outcome', () => {
       },
     );
 
+  async function advanceOneDay() {
+    fixture.server.advanceClock(DAY_MS);
+    const {accessToken} = await fixture.server.anonymousApi.post(
+      '/auth/refresh',
+      {
+        refreshToken: fixture.store.login.refreshToken,
+      },
+    );
+    fixture.store.api.token = accessToken;
+  }
+
   it('stays pending', async () => {
     const order = await startRefund({fault: 'disconnect'});
 
@@ -147,6 +159,23 @@ describe('a refund with an unknown outcome', () => {
     });
   });
 
+  it('stays unknown when NotFound comes after 24 hours', async () => {
+    const order = await startRefund({fault: 'lose_request'});
+    await fixture.waitUntilUnknown(order);
+    await advanceOneDay();
+
+    await settleTender(
+      {...fixture.server.context, businessId: order.businessId, user: null},
+      {
+        payload: {orderId: order.id, tenderId: order.tenders[1].id},
+        createdAt: new Date(),
+      },
+      new AbortController().signal,
+    );
+
+    expect((await fixture.store.getOrder(order)).refundPending).toBe(500);
+  });
+
   it('cannot be settled by hand on the first day', async () => {
     const order = await startRefund({fault: 'disconnect'});
     await fixture.waitUntilUnknown(order);
@@ -157,14 +186,7 @@ describe('a refund with an unknown outcome', () => {
   it('can be settled by an Admin after 24 hours', async () => {
     const order = await startRefund({fault: 'disconnect'});
     await fixture.waitUntilUnknown(order);
-    fixture.server.advanceClock(DAY_MS);
-    const {accessToken} = await fixture.server.anonymousApi.post(
-      '/auth/refresh',
-      {
-        refreshToken: fixture.store.login.refreshToken,
-      },
-    );
-    fixture.store.api.token = accessToken;
+    await advanceOneDay();
 
     await settleRefund(order);
 
