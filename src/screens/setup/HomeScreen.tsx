@@ -1,10 +1,81 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
-import {useOptionalActiveLocation} from '../../hooks/sessionHooks';
+import {QueryState} from '../../components/QueryState';
+import {Screen} from '../../components/Screen';
+import {SkeletonList} from '../../components/Skeleton';
+import {
+  useBusiness,
+  useIsAdmin,
+  useOptionalActiveLocation,
+} from '../../hooks/sessionHooks';
+import {useGetSetupProgressQuery} from '../../services/catalogueAdminApi';
+import {CategorySheet} from '../catalogue/categories/CategorySheet';
+import {ItemSheet} from '../catalogue/itemForm/ItemSheet';
+import {useItemSelection} from '../catalogue/useItemSelection';
+import {LocationSheet} from '../locations/LocationSheet';
+import {MerchantAccountSheet} from '../merchantAccount/MerchantAccountSheet';
+import {PricingSheet} from '../pricing/PricingSheet';
 import {RegisterScreen} from '../register/RegisterScreen';
 import {SetupScreen} from './SetupScreen';
+import {listSetupSteps, type SetupStepId} from './setupSteps';
+import {SetupStrip} from './SetupStrip';
+
+/** The step sheets are mounted here, so that they stay open when the checklist gives way to the Register. */
+function AdminHome(): ReactElement {
+  const hasLocation = useOptionalActiveLocation() !== null;
+  const hasMerchantAccount = useBusiness().merchantAccountId !== null;
+  const progressQuery = useGetSetupProgressQuery();
+  const selection = useItemSelection();
+  const [openStepId, setOpenStepId] = useState<SetupStepId | null>(null);
+  const closeStep = (): void => setOpenStepId(null);
+
+  const progress = progressQuery.data;
+  const steps = progress
+    ? listSetupSteps({...progress, hasLocation, hasMerchantAccount})
+    : [];
+  // The Register does not wait for the progress, so that it also opens offline.
+  const isRegisterVisible = hasLocation && progress?.firstItemId !== null;
+
+  function startStep(stepId: SetupStepId): void {
+    if (stepId === 'price' && progress?.firstItemId) {
+      selection.selectItem(progress.firstItemId);
+    } else {
+      setOpenStepId(stepId);
+    }
+  }
+
+  return (
+    <>
+      {isRegisterVisible ? (
+        <>
+          <SetupStrip steps={steps} onStartStep={startStep} />
+          <RegisterScreen />
+        </>
+      ) : (
+        <QueryState
+          query={progressQuery}
+          skeleton={
+            <Screen maxWidth={640}>
+              <SkeletonList />
+            </Screen>
+          }>
+          {() => <SetupScreen steps={steps} onStartStep={startStep} />}
+        </QueryState>
+      )}
+      {openStepId === 'location' && <LocationSheet onClose={closeStep} />}
+      {openStepId === 'category' && <CategorySheet onClose={closeStep} />}
+      {openStepId === 'item' && <ItemSheet onClose={closeStep} />}
+      {openStepId === 'merchantAccount' && (
+        <MerchantAccountSheet onClose={closeStep} />
+      )}
+      {selection.item && (
+        <PricingSheet item={selection.item} onClose={selection.clearItem} />
+      )}
+    </>
+  );
+}
 
 /** The content of the Register route. */
 export function HomeScreen(): ReactElement {
-  return useOptionalActiveLocation() ? <RegisterScreen /> : <SetupScreen />;
+  return useIsAdmin() ? <AdminHome /> : <RegisterScreen />;
 }

@@ -1,0 +1,13 @@
+/**
+ * Returns the fields of `values` that differ from `initialValues`, so that a
+ * save leaves alone what someone else changed while the form was open.
+ */
+export function pickChangedFields<Values extends object>(
+  values: Values,
+  initialValues: Partial<NoInfer<Values>>,
+): Partial<Values> {
+  const entries = Object.entries(values).filter(
+    ([field, value]) => value !== initialValues[field as keyof Values],
+  );
+  return Object.fromEntries(entries) as Partial<Values>;
+}

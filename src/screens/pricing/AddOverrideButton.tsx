@@ -1,0 +1,43 @@
+import {type ReactElement, useState} from 'react';
+
+import {Button} from '../../components/Button';
+import {SelectSheet} from '../../components/SelectSheet';
+import {useSelectableLocations} from '../../hooks/sessionHooks';
+
+interface AddOverrideButtonProps {
+  overriddenLocationIds: readonly (string | null)[];
+  onAdd(locationId: string): void;
+}
+
+/** Renders nothing once every location has an override. */
+export function AddOverrideButton({
+  overriddenLocationIds,
+  onAdd,
+}: AddOverrideButtonProps): ReactElement | null {
+  const [isOpen, setIsOpen] = useState(false);
+  const options = useSelectableLocations()
+    .filter(({id}) => !overriddenLocationIds.includes(id))
+    .map(({id, name}) => ({value: id, label: name}));
+  if (options.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <Button
+        label="Add location override"
+        icon="add"
+        variant="tinted"
+        size="small"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <SelectSheet
+          title="Different rates at"
+          options={options}
+          onSelect={onAdd}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
