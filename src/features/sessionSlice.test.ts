@@ -31,3 +31,16 @@ it('ignores a location at which the user may not work', () => {
 
   expect(selectActiveLocationId(store.getState())).toBe('location-1');
 });
+
+it('stays at a deactivated location that has open orders', () => {
+  const {store} = createSignedInStore();
+
+  store.dispatch(
+    locationsLoaded([
+      {...HARBOR_LOCATION, active: false, hasOpenOrders: true},
+      LAKESIDE_LOCATION,
+    ]),
+  );
+
+  expect(selectActiveLocationId(store.getState())).toBe('location-1');
+});

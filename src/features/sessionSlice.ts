@@ -1,6 +1,9 @@
 import {isAdmin} from '@dueback/domain/access/permissions';
 import type {Profile} from '@dueback/domain/api/auth';
-import type {Location} from '@dueback/domain/api/locations';
+import {
+  isLocationSelectable,
+  type ListedLocation,
+} from '@dueback/domain/api/locations';
 import {
   createSelector,
   createSlice,
@@ -10,7 +13,7 @@ import {
 export interface SessionState {
   profile: Profile | null;
   /** Null until loaded. An Admin's list includes inactive locations. */
-  locations: Location[] | null;
+  locations: ListedLocation[] | null;
   activeLocationId: string | null;
   /** Why the server ended the previous session, for the sign-in screen. */
   signOutMessage: string | null;
@@ -23,13 +26,15 @@ const initialState: SessionState = {
   signOutMessage: null,
 };
 
-function filterSelectableLocations(locations: Location[] | null): Location[] {
-  return locations?.filter(location => location.active) ?? [];
+function filterSelectableLocations(
+  locations: ListedLocation[] | null,
+): ListedLocation[] {
+  return locations?.filter(isLocationSelectable) ?? [];
 }
 
 /** Keeps `preferredId` while it is selectable, and otherwise falls back to a sole location. */
 function resolveActiveLocationId(
-  locations: Location[] | null,
+  locations: ListedLocation[] | null,
   preferredId: string | null,
 ): string | null {
   const selectableIds = filterSelectableLocations(locations).map(({id}) => id);
@@ -69,7 +74,7 @@ export const sessionSlice = createSlice({
         state.profile = payload;
       }
     },
-    locationsLoaded(state, {payload}: PayloadAction<Location[]>) {
+    locationsLoaded(state, {payload}: PayloadAction<ListedLocation[]>) {
       if (state.profile) {
         state.locations = payload;
         state.activeLocationId = resolveActiveLocationId(

@@ -1,5 +1,6 @@
 import type {
   CreateLocationInput,
+  ListedLocation,
   Location,
   UpdateLocationInput,
 } from '@dueback/domain/api/locations';
@@ -9,9 +10,9 @@ import {fetchAllPages} from './pagination';
 
 export const locationsApi = api.injectEndpoints({
   endpoints: build => ({
-    listLocations: build.query<Location[], void>({
+    listLocations: build.query<ListedLocation[], void>({
       queryFn: (_argument, queryApi) =>
-        fetchAllPages<Location>({url: '/locations'}, queryApi),
+        fetchAllPages<ListedLocation>({url: '/locations'}, queryApi),
       providesTags: ['Location'],
     }),
     createLocation: build.mutation<Location, CreateLocationInput>({

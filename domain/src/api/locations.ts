@@ -51,3 +51,13 @@ export interface Location extends CreateLocationInput {
   id: string;
   businessId: string;
 }
+
+export interface ListedLocation extends Location {
+  /** Present on an inactive location: whether an order there is upcoming, out or unsettled. */
+  hasOpenOrders?: boolean;
+}
+
+/** Deactivation stops only new sales, so staff keep access until the last order is closed. */
+export function isLocationSelectable(location: ListedLocation): boolean {
+  return location.active || location.hasOpenOrders === true;
+}

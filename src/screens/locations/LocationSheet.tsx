@@ -120,7 +120,7 @@ export function LocationSheet({
             form={form}
             name="active"
             label="Active"
-            hint="An inactive location takes no new orders."
+            hint="An inactive location takes no new orders. Staff can still finish its open ones."
           />
           <DeleteButton
             label="Delete location"

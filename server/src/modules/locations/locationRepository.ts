@@ -1,9 +1,15 @@
 import type {
+  ListedLocation,
   Location,
   UpdateLocationInput,
 } from '@dueback/domain/api/locations';
 import type {Page, PageQuery} from '@dueback/domain/api/pagination';
-import type {Selectable} from 'kysely';
+import type {
+  ExpressionBuilder,
+  ExpressionWrapper,
+  Selectable,
+  SqlBool,
+} from 'kysely';
 
 import type {BusinessScope} from '../../context';
 import {NAME_ORDER, selectPage} from '../../database/pagination';
@@ -11,6 +17,8 @@ import type {Tables} from '../../database/tables';
 
 interface LocationFilter {
   isActiveOnly?: boolean;
+  /** Keeps the active locations and those with open orders. */
+  isSelectableOnly?: boolean;
   assignedUserId?: string;
 }
 
@@ -23,17 +31,45 @@ export function mapLocationRow(row: Selectable<Tables['locations']>): Location {
   };
 }
 
+function buildOpenOrdersCondition({
+  or,
+  exists,
+  selectFrom,
+}: ExpressionBuilder<Tables, 'locations'>): ExpressionWrapper<
+  Tables,
+  'locations',
+  SqlBool
+> {
+  const orders = selectFrom('orders')
+    .select('orders.id')
+    .whereRef('orders.locationId', '=', 'locations.id');
+  return or([
+    exists(orders.where('listGroup', 'in', ['upcoming', 'out'])),
+    exists(orders.where('isUnsettled', '=', 1)),
+  ]);
+}
+
 export async function selectLocationPage(
   {database, businessId}: BusinessScope,
   pageQuery: PageQuery,
-  {isActiveOnly, assignedUserId}: LocationFilter,
-): Promise<Page<Location>> {
+  {isActiveOnly, isSelectableOnly, assignedUserId}: LocationFilter,
+): Promise<Page<ListedLocation>> {
   let query = database
     .selectFrom('locations')
     .selectAll()
+    .select(builder =>
+      builder('active', '=', 0)
+        .and(buildOpenOrdersCondition(builder))
+        .as('hasOpenOrders'),
+    )
     .where('businessId', '=', businessId);
   if (isActiveOnly) {
     query = query.where('active', '=', 1);
+  }
+  if (isSelectableOnly) {
+    query = query.where(builder =>
+      builder('active', '=', 1).or(buildOpenOrdersCondition(builder)),
+    );
   }
   if (assignedUserId) {
     query = query.where(
@@ -46,7 +82,11 @@ export async function selectLocationPage(
     );
   }
   const page = await selectPage(query, pageQuery, NAME_ORDER);
-  return {...page, data: page.data.map(mapLocationRow)};
+  const data = page.data.map(({hasOpenOrders, ...row}) => ({
+    ...mapLocationRow(row),
+    hasOpenOrders: row.active ? undefined : Boolean(hasOpenOrders),
+  }));
+  return {...page, data};
 }
 
 export async function findLocations(

@@ -5,6 +5,7 @@ import {
 import {ApiError, requireFound} from '@dueback/domain/api/errors';
 import type {
   CreateLocationInput,
+  ListedLocation,
   Location,
   UpdateLocationInput,
 } from '@dueback/domain/api/locations';
@@ -46,10 +47,10 @@ export async function assertLocationsExist(
 export function listLocations(
   context: StaffContext,
   query: PageQuery,
-): Promise<Page<Location>> {
+): Promise<Page<ListedLocation>> {
   const filter = isAdmin(context.user)
     ? {}
-    : {isActiveOnly: true, assignedUserId: context.user.id};
+    : {isSelectableOnly: true, assignedUserId: context.user.id};
   return selectLocationPage(context, query, filter);
 }
 

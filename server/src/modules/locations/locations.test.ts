@@ -57,3 +57,26 @@ it('still takes returns at a deleted location', async () => {
 
   expect((await store.checkInOrder(order)).status).toBe('returned');
 });
+
+it('lists an inactive location to staff while a rental is out', async () => {
+  const store = await createStore(server.apiUrl);
+  const staff = await createStaff(server, store);
+  await store.createOutOrder(await store.createItem());
+
+  await store.api.delete(`/locations/${store.location.id}`);
+
+  expect((await staff.api.get('/locations')).data).toMatchObject([
+    {active: false, hasOpenOrders: true},
+  ]);
+});
+
+it('hides an inactive location from staff after its last return', async () => {
+  const store = await createStore(server.apiUrl);
+  const staff = await createStaff(server, store);
+  const order = await store.createOutOrder(await store.createItem());
+  await store.api.delete(`/locations/${store.location.id}`);
+
+  await store.checkInOrder(order);
+
+  expect((await staff.api.get('/locations')).data).toEqual([]);
+});

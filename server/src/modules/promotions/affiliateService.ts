@@ -17,7 +17,7 @@ import {
   selectAffiliatePage,
   updateAffiliateRow,
 } from './affiliateRepository';
-import {attachPromotionResults} from './promotionResultsRepository';
+import {attachPromotionResults} from './promotionResults';
 
 export async function listAffiliates(
   scope: BusinessScope,

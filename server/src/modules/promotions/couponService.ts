@@ -19,7 +19,7 @@ import {
   updateCouponRow,
 } from './couponRepository';
 import {mergeChanges} from './mergeChanges';
-import {attachPromotionResults} from './promotionResultsRepository';
+import {attachPromotionResults} from './promotionResults';
 
 export async function listCoupons(
   scope: BusinessScope,

@@ -19,7 +19,7 @@ import {
   updateDiscountRow,
 } from './discountRepository';
 import {mergeChanges} from './mergeChanges';
-import {attachPromotionResults} from './promotionResultsRepository';
+import {attachPromotionResults} from './promotionResults';
 
 export async function listDiscounts(
   scope: BusinessScope,

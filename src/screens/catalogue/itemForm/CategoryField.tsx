@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 
 import {Field} from '../../../components/form/Field';
 import {PickerButton} from '../../../components/form/PickerButton';
@@ -16,6 +16,19 @@ export function CategoryField({form}: {form: ItemForm}): ReactElement {
   const {field, error} = useFormField(form, 'categoryId');
   const [openSheet, setOpenSheet] = useState<'select' | 'create' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+
+  const {resetField} = form;
+  const preselectedId =
+    field.value === '' && categories.length === 1
+      ? categories[0]?.id
+      : undefined;
+  // The only category is set as the default value, so that it does not count as an unsaved change.
+  useEffect(() => {
+    if (preselectedId) {
+      resetField('categoryId', {defaultValue: preselectedId});
+    }
+  }, [preselectedId, resetField]);
+
   return (
     <Field label="Category" error={error}>
       <Row gap="xs">

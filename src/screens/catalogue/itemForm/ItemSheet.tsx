@@ -12,7 +12,6 @@ import {useApiForm} from '../../../components/form/useApiForm';
 import {ScanButton} from '../../../components/scanning/ScanButton';
 import {useToast} from '../../../context/ToastContext';
 import {useSelectableLocations} from '../../../hooks/sessionHooks';
-import {useListCategoriesQuery} from '../../../services/categoriesApi';
 import {RateFields} from '../../pricing/RateFields';
 import {useDeleteItem} from '../useDeleteItem';
 import {CategoryField} from './CategoryField';
@@ -25,7 +24,7 @@ import {useSaveItem} from './useSaveItem';
 interface ItemSheetProps {
   /** Omitted for a new item. */
   item?: Item;
-  /** Preselected for a new item. Defaults to the business's only category. */
+  /** Preselected for a new item. */
   categoryId?: string;
   onClose(): void;
 }
@@ -37,13 +36,10 @@ export function ItemSheet({
 }: ItemSheetProps): ReactElement {
   const toast = useToast();
   const deletion = useDeleteItem();
-  const {data: categories} = useListCategoriesQuery();
-  const soleCategoryId =
-    categories?.length === 1 ? categories[0]?.id : undefined;
   // The stock fields are indexed by location, so the list must not change while the form is open.
   const [locations] = useState(useSelectableLocations());
   const [defaultValues] = useState(() =>
-    getItemFormValues(item, locations, categoryId ?? soleCategoryId),
+    getItemFormValues(item, locations, categoryId),
   );
   const {storedItem, setStoredItem, saveItem} = useSaveItem(
     item,
