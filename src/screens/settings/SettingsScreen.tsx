@@ -8,6 +8,8 @@ import {AccountSection} from '../account/AccountSection';
 import {RentalTermsSection} from '../agreement/RentalTermsSection';
 import {PaymentsSection} from '../merchantAccount/PaymentsSection';
 import {PrinterSection} from '../printer/PrinterSection';
+import {StorefrontSection} from '../storefront/StorefrontSection';
+import {SyncStatusSection} from '../syncStatus/SyncStatusSection';
 import {AppearanceSection} from './AppearanceSection';
 import {BusinessSection} from './BusinessSection';
 
@@ -22,9 +24,11 @@ export function SettingsScreen(): ReactElement {
           <PaymentsSection />
           <PrinterSection />
           <RentalTermsSection />
+          <StorefrontSection />
         </Column>
         <Column gap="xl" flex={columnFlex}>
           <AppearanceSection />
+          <SyncStatusSection />
           <AccountSection />
         </Column>
       </Column>
