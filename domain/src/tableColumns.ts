@@ -1,5 +1,9 @@
 /** `money` is in minor units, `date` is `YYYY-MM-DD`, and `localDateTime` is `YYYY-MM-DDTHH:mm`. Null is an empty cell. */
-export type TableColumn<Row> = {header: string} & (
+export type TableColumn<Row> = {
+  header: string;
+  /** A ratio has no column total. */
+  isRatio?: boolean;
+} & (
   | {type: 'text' | 'date' | 'localDateTime'; getValue(row: Row): string | null}
   | {type: 'money' | 'number' | 'percent'; getValue(row: Row): number | null}
 );

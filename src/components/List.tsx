@@ -22,7 +22,7 @@ const SCROLL_ANCHORING = {disabled: true};
 
 export interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'onEndReached' | 'onViewableItemsChanged'
+  'onEndReached' | 'onViewableItemsChanged' | 'stickyHeaderIndices'
 > {
   /** Undefined while loading. */
   items: readonly Item[] | undefined;
@@ -35,6 +35,7 @@ export interface ListProps<Item> extends Pick<
   header?: ReactNode;
   footer?: ReactNode;
   columnCount?: number;
+  rowGap?: number;
   skeletonRowHeight?: number;
   /** Space after the last row, for a bar that floats above the list. */
   bottomPadding?: number;
@@ -51,6 +52,7 @@ export function List<Item>({
   header,
   footer,
   columnCount = 1,
+  rowGap = spacing.md,
   skeletonRowHeight,
   bottomPadding = addButton ? ADD_BUTTON_CLEARANCE : 0,
   ...listProps
@@ -92,7 +94,9 @@ export function List<Item>({
           numColumns={columnCount}
           keyExtractor={getKey}
           renderItem={({item}) => (
-            <View style={styles.cell}>{renderItem(item)}</View>
+            <View style={[styles.cell, {paddingBottom: rowGap}]}>
+              {renderItem(item)}
+            </View>
           )}
           ListHeaderComponent={
             header ? <View style={styles.section}>{header}</View> : null

@@ -42,6 +42,7 @@ const ITEM_FIGURE_COLUMNS: TableColumn<ItemReportRow>[] = [
   createNumberColumn('Units', 'unitCount'),
   {
     header: 'Per unit',
+    isRatio: true,
     type: 'money',
     getValue: row => calculateAverage(row.revenue, row.unitCount),
   },
@@ -91,5 +92,5 @@ export const EMPLOYEE_COLUMNS: TableColumn<EmployeeReportRow>[] = [
   createMoneyColumn('Discounts', 'manualDiscountAmount'),
   createMoneyColumn('Waived fees', 'waivedAmount'),
   createMoneyColumn('Written off', 'writtenOffAmount'),
-  createNumberColumn('Orders', 'orderCount'),
+  createNumberColumn('Sales made', 'orderCount'),
 ];

@@ -11,7 +11,7 @@ const RETRY_JITTER_MS = 20;
  * A deadlock runs it again, so it must have no effect outside the database.
  *
  * Lock in this order: idempotency key, order, reader, stock rows by item id,
- * coupon, order counter, event counter.
+ * coupon, order counter, report totals by key, event counter.
  */
 export async function runTransaction<
   Context extends {database: Database},

@@ -1,0 +1,62 @@
+import type {TableColumn} from '@dueback/domain/tableColumns';
+import type {ReactElement} from 'react';
+
+import {Button} from '../../../components/Button';
+import type {EmptyStateProps} from '../../../components/EmptyState';
+import {
+  type PagedQueryResult,
+  usePagedItems,
+} from '../../../components/PagedList';
+import {Sheet} from '../../../components/Sheet';
+import {ReportTable} from '../table/ReportTable';
+import {type CsvExport, useCsvExport} from '../useCsvExport';
+
+interface DetailSheetProps<Entry> {
+  title: string;
+  subtitle: string;
+  query: PagedQueryResult<Entry>;
+  columns: readonly TableColumn<Entry>[];
+  emptyState: EmptyStateProps;
+  file: CsvExport;
+  onClose(): void;
+}
+
+/** Lists the orders behind one row of a report. */
+export function DetailSheet<Entry extends {id: string}>({
+  query,
+  columns,
+  emptyState,
+  file,
+  ...sheetProps
+}: DetailSheetProps<Entry>): ReactElement {
+  const rows = usePagedItems(query);
+  const csvExport = useCsvExport();
+  return (
+    <Sheet
+      {...sheetProps}
+      hasFixedHeight
+      maxWidth={820}
+      footer={
+        <Button
+          label="Export CSV"
+          icon="share-outline"
+          isLoading={csvExport.isRunning}
+          isDisabled={!rows?.length}
+          onPress={() => csvExport.run(file)}
+        />
+      }>
+      <ReportTable
+        isPaged
+        backgroundColor="surface"
+        query={query}
+        rows={rows}
+        columns={columns}
+        emptyState={emptyState}
+        getKey={row => row.id}
+        onEndReached={() =>
+          query.hasNextPage && !query.isFetching && query.fetchNextPage()
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,20 @@
+import {type AsyncAction, useAsyncAction} from '../../hooks/useAsyncAction';
+import {useShareDownloadMutation} from '../../services/downloadsApi';
+
+export interface CsvExport {
+  url: string;
+  params: object;
+  /** Joined into the file's name; undefined parts are omitted. */
+  nameParts: (string | undefined)[];
+}
+
+export function useCsvExport(): AsyncAction<[CsvExport]> {
+  const [shareDownload] = useShareDownloadMutation();
+  return useAsyncAction(({nameParts, ...request}) =>
+    shareDownload({
+      ...request,
+      fileName: `${nameParts.filter(Boolean).join(' ')}.csv`,
+      mimeType: 'text/csv',
+    }).unwrap(),
+  );
+}
