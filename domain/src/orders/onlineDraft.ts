@@ -5,7 +5,6 @@ import {
   assertAffiliateActive,
   assertCouponRedeemable,
   getAffiliateTerms,
-  getCouponState,
   getCouponTerms,
   selectAutomaticDiscount,
 } from '../pricing/promotions';
@@ -23,7 +22,7 @@ import {
   requireRentableItem,
   sumLines,
 } from './lines';
-import {recordOnlinePayment} from './onlinePayment';
+import {appendCouponWarning, recordOnlinePayment} from './onlinePayment';
 import {summarizeLines} from './presentation';
 import type {OrderLine, OrderRecord} from './types';
 
@@ -111,7 +110,7 @@ function listPaidOrderWarnings(
   {couponCode, affiliateCode}: OnlineOrderRequest,
   {items, coupon, affiliate}: DraftSources,
   lines: OrderLine[],
-  {location, now}: OrderContext,
+  {location}: OrderContext,
 ): string[] {
   const inactiveLines = lines.filter(line =>
     items.some(item => item.itemId === line.itemId && !item.active),
@@ -124,9 +123,6 @@ function listPaidOrderWarnings(
     unpricedLines.length > 0 &&
       `No price set: ${summarizeLines({lines: unpricedLines})}.`,
     couponCode && !coupon && `Coupon ${couponCode} is not recognized.`,
-    coupon &&
-      getCouponState(coupon, now) !== 'active' &&
-      `Coupon ${couponCode} was no longer valid.`,
     affiliateCode &&
       !affiliate?.active &&
       `Affiliate code ${affiliateCode} is not recognized and earns no commission.`,
@@ -156,7 +152,7 @@ export function createOnlineOrder(
   if (request.payment) {
     const warnings = listPaidOrderWarnings(request, sources, lines, context);
     return recordOnlinePayment(
-      {...draft, warnings},
+      appendCouponWarning({...draft, warnings}, sources.coupon, context.now),
       {...request.payment, isTaxReported: typeof request.tax === 'number'},
       context,
     );

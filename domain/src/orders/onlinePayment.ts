@@ -1,7 +1,9 @@
 /** Records money that a storefront has already taken, so nothing here refuses. */
+import type {Coupon} from '../api/promotions';
 import type {OnlinePaymentInput} from '../api/storefrontInputs';
 import {calculatePercentage, prorateAmount} from '../money/arithmetic';
 import {formatMoney} from '../money/currency';
+import {getCouponState} from '../pricing/promotions';
 import {calculateTotals} from '../pricing/totals';
 import {appendAdjustment} from './adjustments';
 import {calculateOrderBalance, listSourceTenders} from './balance';
@@ -65,6 +67,19 @@ function isAwaitingOnlinePayment(order: OrderRecord): boolean {
 
 function appendWarning(order: OrderRecord, warning: string): OrderRecord {
   return {...order, warnings: [...new Set([...order.warnings, warning])]};
+}
+
+/** A draft holds no use of its coupon, which can therefore run out before the payment. */
+export function appendCouponWarning(
+  order: OrderRecord,
+  coupon: Coupon | undefined,
+  now: Date,
+): OrderRecord {
+  return order.status === 'draft' &&
+    coupon &&
+    getCouponState(coupon, now) !== 'active'
+    ? appendWarning(order, `Coupon ${coupon.code} was no longer valid.`)
+    : order;
 }
 
 /** Makes the order's value the amount paid. Paying less lowers calculated tax and commission; paying more raises neither. */

@@ -16,7 +16,10 @@ import {
   createOnlineOrder,
   type OnlineOrderRequest,
 } from '@dueback/domain/orders/onlineDraft';
-import {recordOnlinePayment} from '@dueback/domain/orders/onlinePayment';
+import {
+  appendCouponWarning,
+  recordOnlinePayment,
+} from '@dueback/domain/orders/onlinePayment';
 import type {OrderRecord} from '@dueback/domain/orders/types';
 import {foldText} from '@dueback/domain/text';
 
@@ -33,6 +36,7 @@ import {loadOrderContext} from '../orders/orderContext';
 import {buildOrderResponse, getOrder} from '../orders/orderQueryService';
 import {changeOrder, loadDraftSources} from '../orders/orderService';
 import {type OrderChange, saveOrder} from '../orders/saveOrder';
+import {findCouponByCode} from '../promotions/couponRepository';
 import {deleteRejection} from './rejectionRepository';
 import {
   findItemIdsBySku,
@@ -175,7 +179,14 @@ export async function importOnlinePayment(
   const id = await requireOrderId(context, externalRef);
   return changeOrder(context, id, async (order, orderContext, transaction) => {
     await deleteRejection(transaction, {requestType: 'payment', externalRef});
-    return recordOnlinePayment(order, input, orderContext);
+    const coupon = order.terms.coupon
+      ? await findCouponByCode(transaction, order.terms.coupon.code)
+      : undefined;
+    return recordOnlinePayment(
+      appendCouponWarning(order, coupon, orderContext.now),
+      input,
+      orderContext,
+    );
   });
 }
 

@@ -135,6 +135,30 @@ it('records 20 concurrent copies of a payment once', async () => {
   ]);
 });
 
+it('warns of a coupon that ran out before the payment arrived', async () => {
+  await store.api.post('/coupons', {
+    code: 'ONCE',
+    type: 'fixed',
+    value: 500,
+    maxUses: 1,
+  });
+  await storefront.postOrder({
+    externalRef: 'WEB-1',
+    couponCode: 'ONCE',
+    payment: null,
+  });
+  await store.createConfirmedOrder(item, {couponCode: 'ONCE'});
+
+  const order = await storefront.api.post('/online-orders/WEB-1/payment', {
+    amount: 1500,
+  });
+
+  expect(order).toMatchObject({
+    status: 'confirmed',
+    warnings: ['Coupon ONCE was no longer valid.'],
+  });
+});
+
 it('releases the stock of a cancelled order', async () => {
   await storefront.postOrder({externalRef: 'WEB-1'});
 
