@@ -9,6 +9,12 @@ const MIN_PHONE_SUFFIX_LENGTH = 4;
 /** The trailing digits that are the same with a country code, a trunk prefix or neither. */
 const SIGNIFICANT_PHONE_DIGIT_COUNT = 8;
 
+interface SearchTerm {
+  term: string;
+  /** All of the customer's tokens, each after a space, so that one row decides a search of several words. Empty for a phone term. */
+  searchText: string;
+}
+
 function truncateText(text: string, maxLength: number): string {
   return [...text].slice(0, maxLength).join('');
 }
@@ -41,24 +47,28 @@ export function getPhoneSearchTerm(phone: string): string {
 
 /**
  * Every suffix of the phone number is a term, so that any run of its digits matches.
- * Each other term ends with the start of the name, so that equal words sort by name.
+ * A word is followed by "!", which sorts first, and the start of the name, so that equal words sort by name.
  */
 export function listCustomerSearchTerms({
   name,
   email,
   phone,
-}: Omit<CustomerContact, 'id'>): string[] {
+}: Omit<CustomerContact, 'id'>): SearchTerm[] {
   const digits = extractDigits(phone ?? '').slice(0, MAX_TERM_LENGTH);
   const phoneSuffixes = [...digits]
     .map((_digit, index) => digits.slice(index))
     .filter(
       suffix => suffix === digits || suffix.length >= MIN_PHONE_SUFFIX_LENGTH,
     );
-  const sortKey = truncateText(splitWords(name).join(' '), SORT_KEY_LENGTH);
-  const wordTerms = [...splitTokens(name), ...splitTokens(email ?? '')].map(
-    token => `${token} ${sortKey}`.trimEnd(),
-  );
-  return [...new Set([...wordTerms, ...phoneSuffixes])];
+  const sortKey = truncateText(splitWords(name).join('!'), SORT_KEY_LENGTH);
+  const words = [
+    ...new Set([...splitTokens(name), ...splitTokens(email ?? '')]),
+  ];
+  const searchText = ` ${[...words, ...phoneSuffixes].join(' ')}`;
+  return [
+    ...words.map(word => ({term: `${word}!${sortKey}`, searchText})),
+    ...phoneSuffixes.map(term => ({term, searchText: ''})),
+  ];
 }
 
 /** A number pasted from a contacts app can contain Unicode dashes and direction marks. */
@@ -69,8 +79,22 @@ export function isPhoneSearch(search: string): boolean {
   );
 }
 
+/** A longer word is likely to be rarer. A domain is common, and a phone term has no `searchText`. */
+function estimateSelectivity(prefix: string): number {
+  if (/^\d+$/.test(prefix)) {
+    return -1;
+  }
+  return prefix.startsWith('@') ? 0 : prefix.length;
+}
+
+/** The first prefix is the one to look up in the index. */
 export function listSearchPrefixes(search: string): string[] {
-  return isPhoneSearch(search)
-    ? [getPhoneSearchTerm(search)]
-    : splitTokens(search).slice(0, MAX_PREFIX_COUNT);
+  if (isPhoneSearch(search)) {
+    return [getPhoneSearchTerm(search)];
+  }
+  return splitTokens(search)
+    .slice(0, MAX_PREFIX_COUNT)
+    .sort(
+      (left, right) => estimateSelectivity(right) - estimateSelectivity(left),
+    );
 }

@@ -16,6 +16,7 @@ export const customersMigration = createTablesMigration({
     business_id ${ID} NOT NULL,
     term VARCHAR(64) COLLATE utf8mb4_bin NOT NULL,
     customer_id ${ID} NOT NULL,
+    search_text VARCHAR(4000) COLLATE utf8mb4_bin NOT NULL,
     PRIMARY KEY (business_id, term, customer_id),
     KEY by_customer (customer_id, business_id, term),
     FOREIGN KEY (customer_id) REFERENCES customers (id) ON DELETE CASCADE`,

@@ -4,5 +4,10 @@ import type {Table} from '../columns';
 
 export interface CustomerTables {
   customers: Table<Customer, {erasedAt: Date | null}>;
-  customerSearchTerms: {businessId: string; term: string; customerId: string};
+  customerSearchTerms: {
+    businessId: string;
+    term: string;
+    customerId: string;
+    searchText: string;
+  };
 }

@@ -107,6 +107,34 @@ describe('erasing a customer', () => {
     expect(rows).toEqual([{notes: null, term: null}]);
   });
 
+  it('removes the signature from an agreement', async () => {
+    const terms = 'Return it clean.';
+    await store.api.patch('/business', {rentalTerms: terms});
+    const {id, version} = await store.createConfirmedOrder(item, {customerId});
+    await store.api.post(`/orders/${id}/agreement`, {
+      version,
+      terms,
+      signerName: 'Maya Chen',
+      signature: [
+        [
+          [0, 0],
+          [300, 100],
+        ],
+      ],
+    });
+    await store.api.post(`/orders/${id}/cancel`);
+
+    await sendErasure();
+
+    const rows = await server.context.database
+      .selectFrom('agreements')
+      .select('signerJson')
+      .where('orderId', '=', id)
+      .execute();
+    expect(rows).toEqual([{signerJson: null}]);
+    expect(JSON.stringify(await store.getOrder({id}))).not.toContain('Maya');
+  });
+
   it('removes the customer from the list', async () => {
     await sendErasure();
 

@@ -16,7 +16,6 @@ import type {Tables} from '../../database/tables';
 import {
   deleteSearchTerms,
   insertSearchTerms,
-  listSearchPatterns,
   selectSearchResultPage,
 } from './customerSearchRepository';
 
@@ -31,23 +30,6 @@ function selectCustomers({
     .select(['id', 'businessId', 'name', 'email', 'phone', 'notes'])
     .where('businessId', '=', businessId)
     .where('erasedAt', 'is', null);
-}
-
-/** Returns a subquery for the ids of the customers that match `search`. */
-export function selectMatchingCustomerIds(
-  {database, businessId}: BusinessScope,
-  search: string,
-): SelectQueryBuilder<Tables, 'customerSearchTerms', {customerId: string}> {
-  const [firstPattern, ...otherPatterns] = listSearchPatterns(search);
-  const termQuery = database
-    .selectFrom('customerSearchTerms')
-    .select('customerId')
-    .where('businessId', '=', businessId);
-  return otherPatterns.reduce(
-    (query, pattern) =>
-      query.where('customerId', 'in', termQuery.where('term', 'like', pattern)),
-    termQuery.where('term', 'like', firstPattern),
-  );
 }
 
 /** Sorted by name, or for a search by the matched word and then by name. */

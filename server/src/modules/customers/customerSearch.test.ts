@@ -2,6 +2,8 @@ import {beforeAll, describe, expect, it} from 'vitest';
 
 import {createStore} from '../../../../test/api/storeFixture';
 import {setUpTestServer} from '../../../test/testServer';
+import {createId} from '../../database/ids';
+import {insertCustomers} from './customerRepository';
 
 const server = setUpTestServer();
 let store;
@@ -44,6 +46,7 @@ describe('customers', () => {
       search: '\u202a415\u2011555\u20110134\u202c',
       expectedNames: ['Maya Chen'],
     },
+    {search: 'ma 0134', expectedNames: ['Maya Chen']},
     {search: '0134', expectedNames: ['Maya Chen']},
     {search: '020 7946 0018', expectedNames: ['Zoë Chen']},
     {search: '%', expectedNames: []},
@@ -102,4 +105,23 @@ describe('customers', () => {
 
     expect(await listNames('/customers', {search: 'young'})).toEqual([]);
   });
+});
+
+it('finds an order by a name that 1,100 other customers share', async () => {
+  store = await createStore(server.apiUrl);
+  const customer = await store.createCustomer();
+  const item = await store.createItem();
+  await store.createConfirmedOrder(item, {customerId: customer.id});
+  await store.createConfirmedOrder(item);
+  await insertCustomers(
+    {...server.context, businessId: customer.businessId},
+    Array.from({length: 1100}, () => ({...customer, id: createId()})),
+  );
+
+  const {data} = await store.api.get('/orders', {
+    locationId: store.location.id,
+    search: 'maya ch',
+  });
+
+  expect(data).toMatchObject([{number: '1001'}]);
 });

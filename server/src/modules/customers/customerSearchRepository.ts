@@ -4,97 +4,76 @@ import {
   listCustomerSearchTerms,
   listSearchPrefixes,
 } from '@dueback/domain/customers/searchTerms';
-import {type RawBuilder, type SelectQueryBuilder, sql} from 'kysely';
+import {
+  type RawBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
 
 import type {BusinessScope} from '../../context';
 import {selectPage} from '../../database/pagination';
 import type {Tables} from '../../database/tables';
 import {escapeLikePattern} from '../../database/values';
 
-/** Counting stops here: patterns with more terms than this are treated as equally common. */
-const MAX_COUNTED_TERM_COUNT = 2000;
-
-type SearchPatterns = [string, ...string[]];
-
-/** Returns the LIKE patterns that must each match one of a customer's terms. */
-export function listSearchPatterns(search: string): SearchPatterns {
-  // No term is empty, so a search without letters or digits matches nobody.
-  const [firstPattern = '', ...otherPatterns] = listSearchPrefixes(search).map(
-    prefix => `${escapeLikePattern(prefix)}%`,
-  );
-  return [firstPattern, ...otherPatterns];
+/** Matches the rows of `table`, an alias of customer_search_terms, whose customer matches `search`. */
+function buildTermCondition(
+  table: string,
+  search: string,
+): RawBuilder<SqlBool> {
+  const [indexedPrefix, ...otherPrefixes] =
+    listSearchPrefixes(search).map(escapeLikePattern);
+  if (indexedPrefix === undefined) {
+    return sql`false`;
+  }
+  const conditions = [
+    sql`${sql.table(table)}.term like ${`${indexedPrefix}%`}`,
+    ...otherPrefixes.map(
+      prefix => sql`${sql.table(table)}.search_text like ${`% ${prefix}%`}`,
+    ),
+  ];
+  return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
-function selectTerms(
+/** Returns a subquery for the ids of the customers that match `search`. An id can repeat. */
+export function selectMatchingCustomerIds(
   {database, businessId}: BusinessScope,
-  pattern: string,
-): SelectQueryBuilder<
-  Tables,
-  'customerSearchTerms',
-  {id: string; term: string}
-> {
+  search: string,
+): SelectQueryBuilder<Tables, 'customerSearchTerms', {id: string}> {
   return database
     .selectFrom('customerSearchTerms')
-    .select(['customerId as id', 'term'])
+    .select('customerId as id')
     .where('businessId', '=', businessId)
-    .where('term', 'like', pattern);
+    .where(buildTermCondition('customerSearchTerms', search));
 }
 
-/** A scalar subquery, because the optimizer turns EXISTS into a join that reads every match before it sorts. */
-function selectFirstTermOfCustomer(pattern: string): RawBuilder<string> {
+/**
+ * Returns the first matching term of the customer in `customerIdColumn`, or NULL. It is a scalar
+ * subquery because the optimizer turns EXISTS into a join that reads every match before it sorts.
+ */
+export function selectFirstMatchingTerm(
+  customerIdColumn: string,
+  search: string,
+): RawBuilder<string> {
   return sql`(
-    select min(sibling.term) from customer_search_terms sibling force index (by_customer)
-    where sibling.customer_id = customer_search_terms.customer_id and sibling.term like ${pattern})`;
+    select min(candidate.term) from customer_search_terms candidate force index (by_customer)
+    where candidate.customer_id = ${sql.ref(customerIdColumn)} and ${buildTermCondition('candidate', search)})`;
 }
 
-async function countTerms(
-  scope: BusinessScope,
-  pattern: string,
-): Promise<number> {
-  const {termCount} = await scope.database
-    .selectFrom(
-      selectTerms(scope, pattern).limit(MAX_COUNTED_TERM_COUNT).as('terms'),
-    )
-    .select(({fn}) => fn.countAll<number>().as('termCount'))
-    .executeTakeFirstOrThrow();
-  return termCount;
-}
-
-async function sortRarestFirst(
-  scope: BusinessScope,
-  patterns: SearchPatterns,
-): Promise<SearchPatterns> {
-  if (patterns.length === 1) {
-    return patterns;
-  }
-  const counts = await Promise.all(
-    patterns.map(async pattern => ({
-      pattern,
-      termCount: await countTerms(scope, pattern),
-    })),
-  );
-  counts.sort((left, right) => left.termCount - right.termCount);
-  return counts.map(({pattern}) => pattern) as SearchPatterns;
-}
-
-/** Returns customer ids. It reads the rarest pattern's terms in index order, and stops when the page is full. */
+/** Returns customer ids. It reads terms in index order, and stops when the page is full. */
 export async function selectSearchResultPage(
   scope: BusinessScope,
   search: string,
   pageQuery: PageQuery,
 ): Promise<Page<string>> {
-  const [rarestPattern, ...otherPatterns] = await sortRarestFirst(
-    scope,
-    listSearchPatterns(search),
+  // A customer with several matching terms is listed at the first.
+  const firstTerm = selectFirstMatchingTerm(
+    'customerSearchTerms.customerId',
+    search,
   );
-  const matchQuery = otherPatterns
-    .reduce(
-      (query, pattern) =>
-        query.where(selectFirstTermOfCustomer(pattern), 'is not', null),
-      selectTerms(scope, rarestPattern),
-    )
-    // A customer with several matching terms is listed at the first.
-    .where('term', '=', selectFirstTermOfCustomer(rarestPattern));
+  const matchQuery = selectMatchingCustomerIds(scope, search)
+    .select('term')
+    .where('term', '=', firstTerm);
   const page = await selectPage(matchQuery, pageQuery, {
     column: 'term',
     columnType: 'text',
@@ -112,7 +91,7 @@ export async function insertSearchTerms(
   const rows = customers.flatMap(customer =>
     listCustomerSearchTerms(customer).map(term => ({
       businessId,
-      term,
+      ...term,
       customerId: customer.id,
     })),
   );

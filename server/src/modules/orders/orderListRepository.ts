@@ -17,12 +17,18 @@ import {
 import type {BusinessScope} from '../../context';
 import {selectPage} from '../../database/pagination';
 import type {Tables} from '../../database/tables';
-import {selectMatchingCustomerIds} from '../customers/customerRepository';
+import {
+  selectFirstMatchingTerm,
+  selectMatchingCustomerIds,
+} from '../customers/customerSearchRepository';
 import {convertOrderHeader, ORDER_HEADER_COLUMNS} from './orderRepository';
 
 export type StoredOrderSummary = Omit<OrderSummary, 'hasShortage'>;
 
 const buildCondition = expressionBuilder<Tables, 'orders'>();
+
+/** With more matching customers, testing each order in list order fills a page sooner than joining them all. */
+const MAX_JOINED_CUSTOMER_COUNT = 1000;
 
 /** These lists show the next event first; the others show the latest order first. */
 const ASCENDING_FILTERS: (OrderStatusFilter | undefined)[] = [
@@ -56,23 +62,47 @@ function buildStatusCondition(
   }
 }
 
-/** A union, because each branch can then use its own index. */
-function selectMatchingOrderIds(
+async function buildSearchCondition(
   scope: BusinessScope,
   locationId: string,
   search: string,
-): SelectQueryBuilder<Tables, 'orders', {id: string}> {
-  const orderIds = scope.database
+): Promise<Expression<SqlBool>> {
+  const {database} = scope;
+  const referenceConditions = [
+    buildCondition('orders.externalRef', '=', search),
+  ];
+  const numberText = /^#?\s*(\d{1,15})$/.exec(search)?.[1];
+  if (numberText) {
+    referenceConditions.push(
+      buildCondition('orders.number', '=', Number(numberText)),
+    );
+  }
+  const customerIds = selectMatchingCustomerIds(scope, search);
+  const excessMatch = await customerIds
+    .limit(1)
+    .offset(MAX_JOINED_CUSTOMER_COUNT)
+    .executeTakeFirst();
+  if (excessMatch) {
+    const matchingTerm = selectFirstMatchingTerm('orders.customerId', search);
+    return buildCondition.or([
+      ...referenceConditions,
+      buildCondition(matchingTerm, 'is not', null),
+    ]);
+  }
+  // A union, because each branch can then use its own index.
+  const orderIds = database
     .selectFrom('orders')
     .select('id')
     .where('locationId', '=', locationId);
-  const textMatches = orderIds
-    .where('customerId', 'in', selectMatchingCustomerIds(scope, search))
-    .union(orderIds.where('externalRef', '=', search));
-  const numberText = /^#?\s*(\d{1,15})$/.exec(search)?.[1];
-  return numberText
-    ? textMatches.union(orderIds.where('number', '=', Number(numberText)))
-    : textMatches;
+  const matches = referenceConditions.reduce(
+    (query, condition) => query.union(orderIds.where(condition)),
+    orderIds.where('customerId', 'in', customerIds),
+  );
+  return buildCondition(
+    'orders.id',
+    'in',
+    database.selectFrom(matches.as('matches')).select('id'),
+  );
 }
 
 async function selectSummaryPage(
@@ -118,24 +148,20 @@ async function selectSummaryPage(
   return {...page, data};
 }
 
-export function selectOrderPage(
+export async function selectOrderPage(
   scope: BusinessScope,
   filter: OrderListQuery,
   now: Date,
 ): Promise<Page<StoredOrderSummary>> {
   const {database} = scope;
-  const conditions = [
+  const conditions: Expression<SqlBool>[] = [
     buildCondition('orders.locationId', '=', filter.locationId),
     buildStatusCondition(filter.statusFilter, now),
   ];
   if (filter.search) {
-    const matches = selectMatchingOrderIds(
-      scope,
-      filter.locationId,
-      filter.search,
+    conditions.push(
+      await buildSearchCondition(scope, filter.locationId, filter.search),
     );
-    const matchingIds = database.selectFrom(matches.as('matches')).select('id');
-    conditions.push(buildCondition('orders.id', 'in', matchingIds));
   }
   if (filter.itemId) {
     const reservingOrderIds = database
