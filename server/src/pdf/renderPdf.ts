@@ -1,19 +1,23 @@
 import {readFileSync} from 'node:fs';
 import {buffer} from 'node:stream/consumers';
 
+import {create as parseFont} from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 export type Pdf = PDFKit.PDFDocument;
 
 export const PAGE_MARGIN = 52;
 
+/** Parsing takes most of a document's time, so each font is parsed once and shared. */
+function loadFont(fileName: string): PDFKit.Mixins.PDFFontSource {
+  const content = readFileSync(new URL(`fonts/${fileName}`, import.meta.url));
+  // pdfkit accepts a fontkit font, which @types/pdfkit does not declare.
+  return parseFont(content) as unknown as PDFKit.Mixins.PDFFontSource;
+}
+
 // The standard PDF fonts cover only Western European text.
-const REGULAR_FONT = readFileSync(
-  new URL('fonts/Inter-Medium.otf', import.meta.url),
-);
-const BOLD_FONT = readFileSync(
-  new URL('fonts/Inter-ExtraBold.otf', import.meta.url),
-);
+const REGULAR_FONT = loadFont('Inter-Medium.otf');
+const BOLD_FONT = loadFont('Inter-ExtraBold.otf');
 
 export interface PdfOptions {
   title: string;
