@@ -1,5 +1,5 @@
 import {negateAmount, prorateAmount} from '../money/arithmetic';
-import type {OrderValue} from './balance';
+import {calculateOrderValue, type OrderValue} from './balance';
 import type {OrderContext} from './context';
 import type {Adjustment, AdjustmentKind, OrderRecord} from './types';
 
@@ -45,14 +45,39 @@ export function appendCredit(
 
 /** Returns `amount` with its proportional share of the tax and commission in `value`. */
 export function prorateValue(value: OrderValue, amount: number): OrderValue {
-  // An edit after a refund can leave the tax or the commission slightly negative.
   return {
     amount,
-    tax: prorateAmount(Math.max(0, value.tax), amount, value.amount),
-    commission: prorateAmount(
-      Math.max(0, value.commission),
-      amount,
-      value.amount,
-    ),
+    tax: prorateAmount(value.tax, amount, value.amount),
+    commission: prorateAmount(value.commission, amount, value.amount),
   };
+}
+
+/**
+ * A credit takes tax and commission off in proportion, while an edit takes
+ * them off at the order's rates. Where the two together leave either one
+ * negative or above the remaining value, this appends a correction of amount 0.
+ */
+export function limitTaxAndCommission(
+  order: OrderRecord,
+  context: OrderContext,
+): OrderRecord {
+  const value = calculateOrderValue(order);
+  const tax = Math.max(0, Math.min(value.tax, value.amount));
+  const commission = Math.max(
+    0,
+    Math.min(value.commission, value.amount - tax),
+  );
+  if (tax === value.tax && commission === value.commission) {
+    return order;
+  }
+  return appendAdjustment(
+    order,
+    {
+      kind: 'refund',
+      amount: 0,
+      tax: tax - value.tax,
+      commission: commission - value.commission,
+    },
+    context,
+  );
 }

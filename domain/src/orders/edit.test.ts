@@ -10,7 +10,7 @@ import {
   createOutOrder,
   getInstant,
 } from '../../test/orderFixtures';
-import {calculateOrderBalance} from './balance';
+import {calculateOrderBalance, calculateOrderValue} from './balance';
 import {refundOrder} from './refunds';
 
 const setQuantity = (order, qty) =>
@@ -81,6 +81,19 @@ it('refuses to take the value below zero', () => {
   expect(() => setQuantity(order, 1)).toThrow(
     'less than what has already been refunded',
   );
+});
+
+it('leaves no tax when an edit removes what several refunds left', () => {
+  const refundAmount = (order, amount) =>
+    refundOrder(order, {amount, reason: 'Goodwill'}, createContext());
+  const paidOrder = createConfirmedOrder({qty: 2, location: {taxRatePct: 10}});
+  const refundedOrder = [6, 6, 2188].reduce(refundAmount, paidOrder);
+
+  expect(calculateOrderValue(setQuantity(refundedOrder, 1))).toEqual({
+    amount: 0,
+    tax: 0,
+    commission: 0,
+  });
 });
 
 it('refuses a stale version', () => {

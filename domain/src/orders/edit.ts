@@ -9,6 +9,7 @@ import {calculateUnitPrice} from '../pricing/unitPrice';
 import {formatDateTime} from '../time/format';
 import {calculateRentalDuration, type RentalPeriod} from '../time/rentalPeriod';
 import {getEpochMs, truncateToMinute} from '../time/zones';
+import {limitTaxAndCommission} from './adjustments';
 import {calculateOrderValue} from './balance';
 import type {OrderContext} from './context';
 import {refundDepositSurplus} from './deposit';
@@ -194,7 +195,7 @@ export function editOrder(
 
   const isExtension = order.status === 'out' && period.endAt > order.endAt;
   const recordedOrder = appendHistory(
-    editedOrder,
+    limitTaxAndCommission(editedOrder, context),
     {
       type: isExtension ? 'extended' : 'edited',
       amount: editedOrder.total - order.total,
