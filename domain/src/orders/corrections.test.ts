@@ -1,11 +1,13 @@
 import {describe, expect, it} from 'vitest';
 
 import {
+  applyEdit,
   checkInAtHour,
   createConfirmedOrder,
   createContext,
   createDraft,
   createOutOrder,
+  getInstant,
   payOrder,
 } from '../../test/orderFixtures';
 import {calculateOrderBalance} from './balance';
@@ -78,4 +80,21 @@ describe('after the return', () => {
       {netSales: -1500, tax: -150},
     ]);
   });
+});
+
+it('writes off a damage fee without tax after rent was written off', () => {
+  const context = createContext();
+  const extendedOrder = applyEdit(
+    createOutOrder({location: {taxRatePct: 10}}),
+    {endAt: getInstant(96)},
+  );
+  const damagedOrder = addDamageFee(
+    writeOffBalance(extendedOrder, {reason: 'Goodwill'}, context),
+    {amount: 3000, reason: 'Bent wheel'},
+    context,
+  );
+
+  const order = writeOffBalance(damagedOrder, {reason: 'Goodwill'}, context);
+
+  expect(order.adjustments.at(-1)).toMatchObject({amount: -3000, tax: 0});
 });

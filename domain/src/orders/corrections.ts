@@ -2,7 +2,6 @@
 import {assertAdmin, assertCanGiveRefund} from '../access/permissions';
 import {ApiError} from '../api/errors';
 import type {DamageFeeInput, WriteOffInput} from '../api/orderInputs';
-import {sumBy} from '../collections';
 import {isSameBusinessDate} from '../time/zones';
 import {appendCredit, prorateValue} from './adjustments';
 import {
@@ -92,12 +91,10 @@ function calculateWriteOffValue(
   amount: number,
 ): OrderValue {
   const value = calculateOrderValue(order);
-  const remainingDamageFees = sumBy(
-    order.adjustments.filter(
-      ({kind}) => kind === 'damage_fee' || kind === 'write_off',
-    ),
-    adjustment => adjustment.amount,
-  );
+  // A write-off offsets only the fees that precede it.
+  const remainingDamageFees = order.adjustments
+    .filter(({kind}) => kind === 'damage_fee' || kind === 'write_off')
+    .reduce((sum, adjustment) => Math.max(0, sum + adjustment.amount), 0);
   const untaxedAmount = Math.max(
     0,
     Math.min(amount, remainingDamageFees, value.amount - value.tax),
