@@ -1,7 +1,47 @@
-import type {ReactElement} from 'react';
-
+import {EditOrderForm} from './components/EditOrderForm';
+import type {Order} from '@dueback/domain/api/orders';
+import {OrderChangeResult} from './components/OrderChangeResult';
+import {QueryState} from '../../components/QueryState';
+import {type ReactElement, useState} from 'react';
+import type {RootScreenProps} from '../../navigation/routes';
 import {Screen} from '../../components/Screen';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useGetOrderQuery} from '../../services/ordersApi';
 
-export function EditOrderScreen(): ReactElement {
-  return <Screen />;
+function OrderEditor({order}: {order: Order}): ReactElement {
+  const {formatDateTime} = useFormatters();
+  const [baseOrder, setBaseOrder] = useState(order);
+  const [isSaved, setIsSaved] = useState(false);
+  if (isSaved) {
+    return (
+      <OrderChangeResult
+        title="Order updated"
+        message={`Order #${order.number} is due back ${formatDateTime(order.endAt)}.`}
+        previousOrder={baseOrder}
+        order={order}
+      />
+    );
+  }
+  return (
+    <EditOrderForm
+      key={baseOrder.version}
+      baseOrder={baseOrder}
+      isStale={order.version !== baseOrder.version}
+      onReload={() => setBaseOrder(order)}
+      onSaved={() => setIsSaved(true)}
+    />
+  );
+}
+
+export function EditOrderScreen({
+  route,
+}: RootScreenProps<'EditOrder'>): ReactElement {
+  const query = useGetOrderQuery(route.params.orderId);
+  return (
+    <Screen>
+      <QueryState query={query}>
+        {order => <OrderEditor key={order.id} order={order} />}
+      </QueryState>
+    </Screen>
+  );
 }

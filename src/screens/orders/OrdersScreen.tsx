@@ -1,7 +1,102 @@
-import type {ReactElement} from 'react';
-
+import type {DrawerParamList, DrawerRouteProps} from '../../navigation/routes';
+import {EMPTY_STATE_BY_FILTER, NO_MATCHING_ORDERS} from './orderEmptyStates';
+import {EmptyState} from '../../components/EmptyState';
+import {ListDetailLayout} from '../../components/ListDetailLayout';
+import {OrderDetail} from './components/OrderDetail';
+import {OrderRow} from './components/OrderRow';
+import {OrderSearchField} from './components/OrderSearchField';
+import type {OrderStatusFilter} from '@dueback/domain/api/orders';
+import {OrderTabs} from './components/OrderTabs';
+import {PagedList} from '../../components/PagedList';
+import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
 import {Screen} from '../../components/Screen';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useOrderList} from './useOrderList';
+import {useOrderSearch} from './useOrderSearch';
+import {useResponsive} from '../../hooks/useResponsive';
 
-export function OrdersScreen(): ReactElement {
-  return <Screen />;
+export function OrdersScreen({
+  route,
+}: DrawerRouteProps<'Orders'>): ReactElement {
+  const navigation = useAppNavigation();
+  const {isWide} = useResponsive();
+  const [statusFilter, setStatusFilter] =
+    useState<OrderStatusFilter>('upcoming');
+  const [selectedOrderId, setSelectedOrderId] = useState<string>();
+
+  function openOrder(orderId: string): void {
+    setSelectedOrderId(orderId);
+    if (!isWide) {
+      navigation.navigate('OrderDetail', {orderId});
+    }
+  }
+
+  const search = useOrderSearch(order => openOrder(order.id));
+  const list = useOrderList(search.filter ?? {statusFilter});
+
+  function selectFilter(filter: OrderStatusFilter): void {
+    search.clear();
+    setStatusFilter(filter);
+    setSelectedOrderId(undefined);
+  }
+
+  const applyParams = useEffectEvent((params: DrawerParamList['Orders']) => {
+    if (params?.statusFilter) {
+      selectFilter(params.statusFilter);
+    }
+    if (params?.orderId) {
+      openOrder(params.orderId);
+    }
+  });
+  useEffect(() => applyParams(route.params), [route.params]);
+
+  // The selection is stored, so that a change in the list never replaces the order that staff are reading.
+  const firstOrder = list.query.currentData?.pages[0]?.data[0];
+  if (!selectedOrderId && firstOrder) {
+    setSelectedOrderId(firstOrder.id);
+  }
+
+  return (
+    <Screen>
+      <OrderTabs
+        value={search.filter ? undefined : statusFilter}
+        onChange={selectFilter}
+      />
+      <ListDetailLayout
+        list={
+          <>
+            <OrderSearchField search={search} />
+            <PagedList
+              key={statusFilter}
+              {...list}
+              skeletonRowHeight={112}
+              emptyState={
+                search.filter
+                  ? NO_MATCHING_ORDERS
+                  : EMPTY_STATE_BY_FILTER[statusFilter]
+              }
+              renderItem={order => (
+                <OrderRow
+                  order={order}
+                  isSelected={isWide && order.id === selectedOrderId}
+                  onPress={() => openOrder(order.id)}
+                />
+              )}
+            />
+          </>
+        }
+        detail={
+          selectedOrderId ? (
+            <OrderDetail key={selectedOrderId} orderId={selectedOrderId} />
+          ) : (
+            <EmptyState
+              icon="receipt-outline"
+              title="No order selected"
+              message="Choose an order, or scan its receipt."
+            />
+          )
+        }
+      />
+    </Screen>
+  );
 }

@@ -49,6 +49,11 @@ function getStatusBadge(order: OrderSummary, now: Date): OrderBadge {
   };
 }
 
+/** Returns the money that has yet to reach the customer, whether or not its refund has started. */
+export function getAmountOwed(order: OrderSummary): number {
+  return order.refundDue + order.refundPending;
+}
+
 export function listOrderBadges(
   order: OrderSummary,
   now: Date,
@@ -70,7 +75,7 @@ export function listOrderBadges(
       tone: 'warning',
     });
   }
-  const amountOwed = order.refundDue + order.refundPending;
+  const amountOwed = getAmountOwed(order);
   if (amountOwed > 0) {
     badges.push({
       label: `${formatMoney(amountOwed, currency)} to refund`,

@@ -1,0 +1,36 @@
+import {Card} from '../../../components/Card';
+import {CustomerPickerSheet} from '../../customers/components/CustomerPickerSheet';
+import {Field} from '../../../components/form/Field';
+import type {OrderEdit} from '../useOrderEdit';
+import {PickerButton} from '../../../components/form/PickerButton';
+import {type ReactElement, useState} from 'react';
+
+export function EditCustomerCard({
+  edit: {values, changeValues},
+}: {
+  edit: OrderEdit;
+}): ReactElement {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <Card>
+      <Field label="Customer">
+        <PickerButton
+          label="Customer"
+          valueText={values.customer?.name}
+          placeholder="Walk-in"
+          icon="person-outline"
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </Field>
+      {isPickerOpen && (
+        <CustomerPickerSheet
+          onSelect={customer => {
+            setIsPickerOpen(false);
+            changeValues({customer});
+          }}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import {Card} from '../../../components/Card';
+import {Chip} from '../../../components/Chip';
+import {DAYS_PER_WEEK} from '@dueback/domain/time/constants';
+import {FieldRow} from '../../../components/form/FieldRow';
+import {InstantInput} from './InstantInput';
+import type {OrderEdit} from '../useOrderEdit';
+import type {ReactElement} from 'react';
+import {
+  type RentalDuration,
+  addRentalDuration,
+} from '@dueback/domain/time/rentalPeriod';
+import {Row} from '../../../components/Stack';
+import {useFormatters} from '../../../hooks/useFormatters';
+
+const EXTENSION_PRESETS: {label: string; duration: RentalDuration}[] = [
+  {label: '+1 hour', duration: {days: 0, hours: 1}},
+  {label: '+1 day', duration: {days: 1, hours: 0}},
+  {label: '+1 week', duration: {days: DAYS_PER_WEEK, hours: 0}},
+];
+
+interface EditPeriodCardProps {
+  edit: OrderEdit;
+  isStartFixed: boolean;
+}
+
+export function EditPeriodCard({
+  edit: {values, changeValues},
+  isStartFixed,
+}: EditPeriodCardProps): ReactElement {
+  const {timezone} = useFormatters();
+  return (
+    <Card>
+      <FieldRow>
+        <InstantInput
+          label="From"
+          value={values.startAt}
+          isDisabled={isStartFixed}
+          onChange={startAt => changeValues({startAt})}
+        />
+        <InstantInput
+          label="Due back"
+          value={values.endAt}
+          onChange={endAt => changeValues({endAt})}
+        />
+      </FieldRow>
+      <Row gap="sm" justify="flex-end" isWrapping>
+        {EXTENSION_PRESETS.map(({label, duration}) => (
+          <Chip
+            key={label}
+            label={label}
+            onPress={() =>
+              changeValues({
+                endAt: addRentalDuration(
+                  values.endAt,
+                  duration,
+                  timezone,
+                ).toISOString(),
+              })
+            }
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}

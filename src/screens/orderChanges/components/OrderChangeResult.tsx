@@ -1,0 +1,97 @@
+import {UnknownOutcomeNotice} from '../../merchantAccount/UnknownOutcomeNotice';
+import {Button} from '../../../components/Button';
+import {CashRefundCard} from '../../orders/components/CashRefundCard';
+import {Column} from '../../../components/Stack';
+import {IconAvatar} from '../../../components/Avatar';
+import {Notice} from '../../../components/Notice';
+import type {Order} from '@dueback/domain/api/orders';
+import {type ReactElement, useState} from 'react';
+import {RefundProgress} from '../../orders/components/RefundProgress';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Text} from '../../../components/Text';
+import {calculateCashRefund, listAddedRefunds} from '../../orders/addedRefunds';
+import {describeTenderMethod} from '@dueback/domain/orders/labels';
+import {getAmountOwed} from '../../orders/orderBadges';
+import {spacing} from '../../../theme/theme';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {useCurrentUser} from '../../../hooks/sessionHooks';
+import {useFormatters} from '../../../hooks/useFormatters';
+
+interface OrderChangeResultProps {
+  title: string;
+  message: string;
+  previousOrder: Order;
+  order: Order;
+}
+
+/** Follows a check-in or an edit with the money that must now change hands. */
+export function OrderChangeResult({
+  title,
+  message,
+  previousOrder,
+  order,
+}: OrderChangeResultProps): ReactElement {
+  const navigation = useAppNavigation();
+  const user = useCurrentUser();
+  const {formatMoney} = useFormatters();
+  // Fixed at the change itself: `RefundProgress` announces the cash of any later refund.
+  const [cashAmount] = useState(() =>
+    calculateCashRefund(previousOrder, order, user.id),
+  );
+  const completedRefunds = listAddedRefunds(previousOrder, order).filter(
+    tender => tender.status === 'succeeded' && tender.processor !== 'cash',
+  );
+  const isPaymentDue = order.amountDue > 0;
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}>
+      <Column gap="sm" align="center">
+        <IconAvatar icon="checkmark" tone="success" size={80} isRound />
+        <Text role="heading" variant="headline" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </Column>
+      {cashAmount > 0 && <CashRefundCard amount={cashAmount} />}
+      {completedRefunds.map(tender => (
+        <Notice
+          key={tender.id}
+          tone="success"
+          message={`${formatMoney(tender.amount)} refunded (${describeTenderMethod(tender)}).`}
+        />
+      ))}
+      <UnknownOutcomeNotice order={order} />
+      <RefundProgress order={order} />
+      {isPaymentDue && (
+        <Button
+          label={`Collect ${formatMoney(order.amountDue)}`}
+          onPress={() => navigation.replace('Checkout', {orderId: order.id})}
+        />
+      )}
+      {isPaymentDue || getAmountOwed(order) > 0 ? (
+        <Button
+          label="Finish later"
+          variant="outline"
+          onPress={navigation.goBack}
+        />
+      ) : (
+        <Button label="Done" onPress={navigation.goBack} />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 520,
+    gap: spacing.lg,
+  },
+});

@@ -1,0 +1,99 @@
+import {Column, Row} from '../../../components/Stack';
+import {Divider} from '../../../components/Divider';
+import {Notice} from '../../../components/Notice';
+import type {Order} from '@dueback/domain/api/orders';
+import {OrderActionBar} from './OrderActionBar';
+import {OrderBadges} from './OrderBadges';
+import {OrderHeader} from './OrderHeader';
+import {OrderHistory} from './OrderHistory';
+import {OrderLines} from './OrderLines';
+import {OrderNotes} from './OrderNotes';
+import {OrderNotices} from './OrderNotices';
+import {OrderPayments} from './OrderPayments';
+import {QueryState} from '../../../components/QueryState';
+import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Text} from '../../../components/Text';
+import {isConnectionError} from '../../../services/requestError';
+import {selectCachedOrder} from '../../../features/orderCacheSlice';
+import {spacing} from '../../../theme/theme';
+import {useActiveLocation} from '../../../hooks/sessionHooks';
+import {useAppSelector} from '../../../hooks/storeHooks';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useGetOrderQuery} from '../../../services/ordersApi';
+import {useIsOffline} from '../../../hooks/useIsOffline';
+
+function OrderOverview({order}: {order: Order}): ReactElement {
+  const {formatDateTime} = useFormatters();
+  const referenceText = [
+    order.externalRef && `Online order ${order.externalRef}`,
+    order.terms.affiliate && `Affiliate ${order.terms.affiliate.code}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Row gap="sm" justify="space-between" isWrapping>
+      <Column gap="none" style={styles.shrinking}>
+        <Text variant="captionStrong" color="textPrimary">
+          {formatDateTime(order.startAt)} → {formatDateTime(order.endAt)}
+        </Text>
+        {referenceText ? <Text variant="caption">{referenceText}</Text> : null}
+      </Column>
+      <Row gap="sm" isWrapping style={styles.shrinking}>
+        <OrderBadges order={order} />
+      </Row>
+    </Row>
+  );
+}
+
+/** The tablet's detail pane and the phone's detail screen. It fills its parent. */
+export function OrderDetail({orderId}: {orderId: string}): ReactElement {
+  const location = useActiveLocation();
+  const isOffline = useIsOffline();
+  const query = useGetOrderQuery(orderId);
+  const cachedOrder = useAppSelector(state =>
+    selectCachedOrder(state, orderId),
+  );
+  const fallbackOrder =
+    isOffline || isConnectionError(query.error) ? cachedOrder : undefined;
+  return (
+    <QueryState
+      query={{...query, currentData: query.currentData ?? fallbackOrder}}>
+      {order => (
+        <Column role="region" aria-label="Order details" flex={1}>
+          <OrderHeader order={order} />
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
+            <OrderOverview order={order} />
+            <OrderNotices order={order} />
+            <OrderLines order={order} />
+            <Divider />
+            <Row gap="xl" align="flex-start" isWrapping>
+              <Column style={styles.column}>
+                <OrderPayments order={order} />
+              </Column>
+              <Column style={styles.column}>
+                <OrderNotes order={order} />
+                <OrderHistory order={order} />
+              </Column>
+            </Row>
+          </ScrollView>
+          {order.locationId === location.id ? (
+            <OrderActionBar order={order} />
+          ) : (
+            <Notice
+              message={`This order is from another location. Switch to it to make changes. Times are shown for ${location.name}.`}
+            />
+          )}
+        </Column>
+      )}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.md},
+  column: {flexGrow: 1, flexShrink: 1, flexBasis: 300},
+  shrinking: {flexShrink: 1},
+});

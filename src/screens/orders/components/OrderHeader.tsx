@@ -1,0 +1,58 @@
+import {Column, Row} from '../../../components/Stack';
+import {IconAvatar, InitialsAvatar} from '../../../components/Avatar';
+import {IconButton} from '../../../components/IconButton';
+import {Linking} from 'react-native';
+import type {Order} from '@dueback/domain/api/orders';
+import type {ReactElement} from 'react';
+import {Text} from '../../../components/Text';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {useToast} from '../../../context/ToastContext';
+
+export function OrderHeader({order}: {order: Order}): ReactElement {
+  const navigation = useAppNavigation();
+  const toast = useToast();
+  const {customer} = order;
+
+  function callCustomer(phone: string): void {
+    Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
+      toast.showInfo(`This device cannot make calls. Dial ${phone}.`),
+    );
+  }
+
+  const phone = customer?.phone;
+  return (
+    <Row>
+      {customer ? (
+        <InitialsAvatar name={customer.name} />
+      ) : (
+        <IconAvatar icon="person-outline" />
+      )}
+      <Column flex={1} gap="none">
+        <Text role="heading" variant="title">
+          Order #{order.number}
+        </Text>
+        <Text variant="caption">
+          {[customer?.name ?? 'Walk-in', phone].filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+      {customer && (
+        <Row gap="none">
+          {phone ? (
+            <IconButton
+              icon="call-outline"
+              label={`Call ${customer.name}`}
+              onPress={() => callCustomer(phone)}
+            />
+          ) : null}
+          <IconButton
+            icon="person-circle-outline"
+            label="Open customer"
+            onPress={() =>
+              navigation.navigate('CustomerDetail', {customerId: customer.id})
+            }
+          />
+        </Row>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,29 @@
+import {Column} from '../../../components/Stack';
+import {Notice} from '../../../components/Notice';
+import type {OrderSearch} from '../useOrderSearch';
+import type {ReactElement} from 'react';
+import {ScanButton} from '../../../components/scanning/ScanButton';
+import {SearchField} from '../../../components/SearchField';
+
+export function OrderSearchField({
+  search,
+}: {
+  search: OrderSearch;
+}): ReactElement {
+  return (
+    <Column>
+      <SearchField
+        placeholder="Order number, name or phone"
+        value={search.text}
+        onChangeText={search.setText}
+        onSubmit={search.submitCode}
+        trailing={<ScanButton onScan={search.submitCode} />}
+      />
+      <Notice
+        icon="barcode-outline"
+        message={search.item && `Orders with ${search.item.name}`}
+        action={{label: 'Show all', onPress: search.clear}}
+      />
+    </Column>
+  );
+}

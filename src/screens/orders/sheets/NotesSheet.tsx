@@ -1,0 +1,26 @@
+import {FormSheet} from '../../../components/form/FormSheet';
+import type {OrderSheetProps} from './OrderSheetProps';
+import type {ReactElement} from 'react';
+import {TextField} from '../../../components/form/TextField';
+import {orderNotesSchema} from '@dueback/domain/api/orderInputs';
+import {useApiForm} from '../../../components/form/useApiForm';
+import {useSetOrderNotesMutation} from '../../../services/orderActionsApi';
+
+export function NotesSheet({
+  order,
+  onSaved,
+  onClose,
+}: OrderSheetProps): ReactElement {
+  const [setOrderNotes] = useSetOrderNotesMutation();
+  const form = useApiForm({
+    schema: orderNotesSchema,
+    defaultValues: {notes: order.notes ?? ''},
+    onSubmit: async input =>
+      onSaved(await setOrderNotes({orderId: order.id, ...input}).unwrap()),
+  });
+  return (
+    <FormSheet title="Order note" form={form} onClose={onClose}>
+      <TextField form={form} name="notes" label="Note" multiline autoFocus />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,97 @@
+import {AmountRow} from '../../../components/AmountRow';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {CheckinLineCard} from './CheckinLineCard';
+import type {CheckinPreview} from '@dueback/domain/orders/checkin';
+import {CheckinSummary} from './CheckinSummary';
+import {Column, Row} from '../../../components/Stack';
+import {InstantInput} from '../../orderChanges/components/InstantInput';
+import {NO_RETURNS, listOutstandingLines} from '../returnCounts';
+import {Notice} from '../../../components/Notice';
+import type {Order} from '@dueback/domain/api/orders';
+import {OrderBadges} from '../../orders/components/OrderBadges';
+import {OrderChangeLayout} from '../../orderChanges/components/OrderChangeLayout';
+import type {ReactElement} from 'react';
+import {Text} from '../../../components/Text';
+import {useCheckin} from '../useCheckin';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsOffline} from '../../../hooks/useIsOffline';
+
+function SettlementTotal({preview}: {preview: CheckinPreview}): ReactElement {
+  return preview.depositRefund > 0 ? (
+    <AmountRow
+      label="Deposit back"
+      amount={preview.depositRefund}
+      variant="total"
+      color="success"
+    />
+  ) : (
+    <AmountRow
+      label="To collect"
+      amount={Math.max(0, preview.balanceDue)}
+      variant="total"
+    />
+  );
+}
+
+export function CheckinForm({order}: {order: Order}): ReactElement {
+  const {formatDateTime} = useFormatters();
+  const isOffline = useIsOffline();
+  const checkin = useCheckin(order);
+  const {values, changeValues, preview, submit} = checkin;
+
+  return (
+    <OrderChangeLayout
+      order={order}
+      summary={<CheckinSummary order={order} checkin={checkin} />}
+      footer={
+        <>
+          <Notice tone="error" message={checkin.submitErrorMessage} />
+          {preview && <SettlementTotal preview={preview} />}
+          <Button
+            label="Confirm check-in"
+            isDisabled={!checkin.canSubmit || isOffline}
+            isLoading={submit.isRunning}
+            onPress={submit.run}
+          />
+        </>
+      }>
+      <Notice icon="document-text-outline" message={order.notes} />
+      <Card>
+        <Row gap="sm" isWrapping>
+          <Text variant="strong">Due back {formatDateTime(order.endAt)}</Text>
+          <OrderBadges order={order} />
+        </Row>
+        <Row gap="sm" align="flex-end">
+          <Column flex={1}>
+            <InstantInput
+              label="Returned at"
+              value={values.returnedAt ?? null}
+              placeholder="Now"
+              onChange={returnedAt => changeValues({returnedAt})}
+            />
+          </Column>
+          {values.returnedAt && (
+            <Button
+              label="Now"
+              variant="outline"
+              onPress={() => changeValues({returnedAt: undefined})}
+            />
+          )}
+        </Row>
+      </Card>
+      {listOutstandingLines(order).map(line => (
+        <CheckinLineCard
+          key={line.id}
+          line={line}
+          counts={values.countsByLineId[line.id] ?? NO_RETURNS}
+          onChange={counts =>
+            changeValues({
+              countsByLineId: {...values.countsByLineId, [line.id]: counts},
+            })
+          }
+        />
+      ))}
+    </OrderChangeLayout>
+  );
+}
