@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useLayoutEffect} from 'react';
 
 import {IconAvatar} from '../../components/Avatar';
 import {Badge} from '../../components/Badge';
@@ -22,7 +23,14 @@ export function SetupScreen({
 }: SetupStepsProps): ReactElement {
   const business = useBusiness();
   const {navigate} = useAppNavigation();
+  const navigation = useNavigation();
   const nextStep = findNextSetupStep(steps);
+
+  // The checklist shares its route with the Register, which needs the default title back.
+  useLayoutEffect(() => {
+    navigation.setOptions({title: 'Setup'});
+    return () => navigation.setOptions({title: undefined});
+  }, [navigation]);
 
   function renderStep(step: SetupStep): ReactElement {
     const textProps = {title: step.title, subtitle: step.description};

@@ -61,8 +61,10 @@ export function ItemSheet({
       maxWidth={760}
       form={form}
       onClose={onClose}>
-      <PhotoField form={form} />
-      <TextField form={form} name="name" label="Name" />
+      <FieldRow>
+        <TextField form={form} name="name" label="Name" />
+        <PhotoField form={form} />
+      </FieldRow>
       <FieldRow>
         <CategoryField form={form} />
         <TextField
