@@ -33,6 +33,8 @@ test('the checklist leads a new business to the Register', async ({page}) => {
     'Your e-mail': createEmailAddress(),
     'New password': PASSWORD,
   });
+  await page.getByRole('button', {name: 'Currency'}).click();
+  await page.getByRole('button', {name: 'US Dollar (USD)'}).click();
   await pressButton(page, 'Create business');
 
   await startStep(page, 0, 'Add a location');
