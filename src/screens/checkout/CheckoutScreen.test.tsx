@@ -1,6 +1,6 @@
 import {ApiError} from '@dueback/domain/api/errors';
 import {approveTender} from '@dueback/domain/orders/settlement';
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {
   createContext,
@@ -12,6 +12,7 @@ import {presentCounterOrder} from '../../../test/registerFixtures';
 import {renderScreen} from '../../../test/renderScreen';
 import {enterText, pressButton, pressControl} from '../../../test/userActions';
 import {CheckoutScreen} from './CheckoutScreen';
+import {DOUBLE_TAP_INTERVAL_MS} from './components/DoubleTapGuard';
 
 const DRAFT = createDraft({startHours: 14});
 const PENDING_ORDER = payOrder(
@@ -19,6 +20,7 @@ const PENDING_ORDER = payOrder(
   {method: 'card'},
   createContext({merchantAccountType: 'nexo'}),
 );
+const CANCEL_ROUTE = `POST /payments/${PENDING_ORDER.payments[0].id}/cancel`;
 
 function approvePayment(approval = {}) {
   return presentCounterOrder(
@@ -31,8 +33,8 @@ function approvePayment(approval = {}) {
   );
 }
 
-function renderCheckout(record, {routes, ...options} = {}) {
-  return renderScreen(CheckoutScreen, {
+async function renderCheckout(record, {routes, ...options} = {}) {
+  const result = await renderScreen(CheckoutScreen, {
     params: {orderId: 'order-1'},
     business: {...BUSINESS, merchantAccountType: 'nexo'},
     routes: {
@@ -42,6 +44,9 @@ function renderCheckout(record, {routes, ...options} = {}) {
     },
     ...options,
   });
+  await screen.findByText('Due now');
+  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
+  return result;
 }
 
 describe('cash', () => {
@@ -100,6 +105,20 @@ describe('card', () => {
     ]);
   });
 
+  it('is not cancelled by the second tap of a double tap', async () => {
+    const {apiStub} = await renderCheckout(DRAFT);
+    apiStub.stubRoute('POST /payments', presentCounterOrder(PENDING_ORDER));
+    apiStub.stubRoute(
+      'GET /orders/order-1',
+      presentCounterOrder(PENDING_ORDER),
+    );
+
+    await pressButton('Charge $20.00');
+    await pressButton('Cancel payment');
+
+    expect(apiStub.getRequests(CANCEL_ROUTE)).toEqual([]);
+  });
+
   it('opens the receipt when a poll finds the approval', async () => {
     const {apiStub, getCurrentRoute} = await renderCheckout(PENDING_ORDER);
     await screen.findByText('Present card');
@@ -122,9 +141,8 @@ describe('card', () => {
   });
 
   it("waits for the reader's answer to a cancellation", async () => {
-    const route = `POST /payments/${PENDING_ORDER.payments[0].id}/cancel`;
     await renderCheckout(PENDING_ORDER, {
-      routes: {[route]: presentCounterOrder(PENDING_ORDER)},
+      routes: {[CANCEL_ROUTE]: presentCounterOrder(PENDING_ORDER)},
     });
 
     await pressButton('Cancel payment');

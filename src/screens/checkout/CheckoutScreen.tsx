@@ -26,7 +26,8 @@ function Checkout({order}: {order: Order}): ReactElement {
   const [isCollection] = useState(
     order.status !== 'draft' && order.amountDue > 0,
   );
-  const [shouldHandOver, setShouldHandOver] = useState(false);
+  const [handoverTenderId, setHandoverTenderId] = useState<string | null>(null);
+  const shouldHandOver = succeededTender?.id === handoverTenderId;
   const isSettled = order.status !== 'draft' && order.amountDue === 0;
   const isPaid = isSettled && order.status !== 'cancelled';
 
@@ -73,7 +74,9 @@ function Checkout({order}: {order: Order}): ReactElement {
         key={order.amountDue}
         order={order}
         onDeferred={showReceipt}
-        onHandoverChoice={setShouldHandOver}
+        onHandoverChoice={isChosen =>
+          setHandoverTenderId(isChosen && latestTender ? latestTender.id : null)
+        }
       />
     );
   }

@@ -58,6 +58,9 @@ function quoteLine(
     if (!hasPrice(priceTiers)) {
       return 'No price set';
     }
+    if (availableUnits === 0) {
+      return 'None available for these dates';
+    }
     return line.qty > (availableUnits ?? Infinity)
       ? `Only ${availableUnits} available for these dates`
       : null;

@@ -20,8 +20,10 @@ export function useResumeCheckout(locationId: string): void {
       return;
     }
     setOrderId(null);
-    if (order.locationId === locationId) {
+    const isLatestCheckout =
+      selectOpenCheckoutOrderId(store.getState()) === order.id;
+    if (isLatestCheckout && order.locationId === locationId) {
       navigation.navigate('Checkout', {orderId: order.id});
     }
-  }, [navigation, order, locationId]);
+  }, [store, navigation, order, locationId]);
 }

@@ -25,8 +25,8 @@ export function CardPayment({
   const isIntegrated = useBusiness().merchantAccountType === 'nexo';
   const amountText = useFormatters().formatMoney(amount);
   const instruction = isIntegrated
-    ? 'Charge sends the amount to the reader'
-    : 'Charge holds the items while you use the card machine';
+    ? 'Press Charge to send the amount to the reader'
+    : 'Press Charge, then use the card machine';
   const status: StatusPanelProps = failedTender
     ? {
         icon: 'close',

@@ -11,6 +11,7 @@ import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useResponsive} from '../../../hooks/useResponsive';
 import {spacing} from '../../../theme/theme';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {OrderBreakdown} from './OrderBreakdown';
 
 function DueBack({order}: {order: Order}): ReactElement | null {
@@ -42,11 +43,16 @@ export function CheckoutLayout({
   children,
 }: CheckoutLayoutProps): ReactElement {
   const {isWide} = useResponsive();
+  const controls = (
+    <DoubleTapGuard contentKey={`${order.status}:${order.tenders.length}`}>
+      {children}
+    </DoubleTapGuard>
+  );
   if (!isWide) {
     return (
       <Screen isScrollable>
         <Card>{heading}</Card>
-        {children}
+        {controls}
         <Card>
           <DueBack order={order} />
           <OrderBreakdown order={order} />
@@ -69,7 +75,7 @@ export function CheckoutLayout({
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={styles.controls}>
-          {children}
+          {controls}
         </ScrollView>
       </Row>
     </Screen>
@@ -79,5 +85,5 @@ export function CheckoutLayout({
 const styles = StyleSheet.create({
   orderPane: {width: '35%', minWidth: 360, padding: spacing.xl},
   fill: {flex: 1},
-  controls: {flexGrow: 1, gap: spacing.md},
+  controls: {flexGrow: 1},
 });

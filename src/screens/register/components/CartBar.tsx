@@ -64,7 +64,7 @@ const useStyles = createStyleHook(({colors}) => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 0,
+    bottom: -spacing.xs,
     gap: spacing.sm,
     padding: spacing.md,
     borderWidth: 1,
