@@ -102,13 +102,3 @@ export function signOut(): AppThunk<Promise<void>> {
     }
   };
 }
-
-/** For a connection that does not use the HTTP client. After a 401, pass `rejectedToken` to get a newer one. */
-export function getAccessToken(
-  rejectedToken?: string,
-): AppThunk<Promise<string>> {
-  return (_dispatch, _getState, {tokenManager}) =>
-    rejectedToken
-      ? tokenManager.renewAccessToken(rejectedToken)
-      : tokenManager.getAccessToken();
-}

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {CUSTOMER} from '../../../test/customerFixtures';
@@ -45,7 +45,7 @@ it('dials a tapped phone number', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
   await openCustomer();
 
-  await pressButton('(415) 555-0134');
+  await userEvent.press(await screen.findByLabelText('(415) 555-0134'));
 
   expect(openUrl).toHaveBeenCalledWith('tel:4155550134');
 });

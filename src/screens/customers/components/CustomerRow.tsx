@@ -19,7 +19,7 @@ export function CustomerRow({
     <ListRow
       {...rowProps}
       title={customer.name}
-      subtitle={[customer.phone, customer.email].filter(Boolean).join(' · ')}
+      subtitle={[customer.phone, customer.email].filter(Boolean).join('\n')}
       leading={<InitialsAvatar name={customer.name} />}
     />
   );
