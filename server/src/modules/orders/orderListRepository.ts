@@ -9,7 +9,6 @@ import {
   type Expression,
   expressionBuilder,
   type RawBuilder,
-  type SelectQueryBuilder,
   sql,
   type SqlBool,
 } from 'kysely';
