@@ -30,7 +30,7 @@ export interface TextColumn {
   paragraphs: Paragraph[];
   /** The column's fraction of the row's width. */
   widthRatio: number;
-  align?: 'left' | 'center' | 'right';
+  align?: 'right';
 }
 
 export function getContentWidth(pdf: Pdf): number {

@@ -9,7 +9,7 @@ import {
 import {NETWORK_ERROR} from '../../../test/apiStub';
 import {SIGNED_ORDER, UNSIGNED_ORDER} from '../../../test/documentOrderFixture';
 import {BUSINESS} from '../../../test/fixtures';
-import {renderScreen} from '../../../test/renderScreen';
+import {renderScreen, setWindowSize} from '../../../test/renderScreen';
 import {pressButton} from '../../../test/userActions';
 import {AgreementScreen} from './AgreementScreen';
 
@@ -103,4 +103,12 @@ it('retries a refused handover without a second signature', async () => {
 
   expect(apiStub.getRequests(HANDOVER_ROUTE)).toHaveLength(2);
   expect(apiStub.getRequests(SIGN_ROUTE)).toHaveLength(1);
+});
+
+it('keeps the signature when the layout changes', async () => {
+  await renderWithSignature();
+
+  await act(async () => setWindowSize('phone'));
+
+  expect(screen.getByRole('button', {name: 'Clear signature'})).toBeEnabled();
 });

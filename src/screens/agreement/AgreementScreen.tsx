@@ -5,6 +5,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {Card, Panel} from '../../components/Card';
 import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
+import {SkeletonList} from '../../components/Skeleton';
 import {Row} from '../../components/Stack';
 import {useBusiness} from '../../hooks/sessionHooks';
 import {useResponsive} from '../../hooks/useResponsive';
@@ -29,35 +30,41 @@ function ScrollablePanel({children}: PropsWithChildren): ReactElement {
   );
 }
 
+/** The form's state is held above both layouts, so rotating the device keeps the signature. */
 function AgreementPanes({order}: {order: Order}): ReactElement {
   const {isWide} = useResponsive();
   const agreementForm = useAgreementForm(order, useBusiness().rentalTerms);
   const agreementText = <AgreementText order={order} />;
   const signingForm = <SigningForm {...agreementForm} />;
   return isWide ? (
-    <Row gap="lg" align="stretch" flex={1}>
-      <ScrollablePanel>{agreementText}</ScrollablePanel>
-      <ScrollablePanel>{signingForm}</ScrollablePanel>
-    </Row>
+    <Screen>
+      <Row gap="lg" align="stretch" flex={1}>
+        <ScrollablePanel>{agreementText}</ScrollablePanel>
+        <ScrollablePanel>{signingForm}</ScrollablePanel>
+      </Row>
+    </Screen>
   ) : (
-    <>
+    <Screen isScrollable>
       <Card>{agreementText}</Card>
       <Card>{signingForm}</Card>
-    </>
+    </Screen>
   );
 }
 
 export function AgreementScreen({
   route,
 }: RootScreenProps<'Agreement'>): ReactElement {
-  const {isWide} = useResponsive();
   const query = useGetOrderQuery(route.params.orderId);
   return (
-    <Screen isScrollable={!isWide}>
-      <QueryState query={query}>
-        {order => <AgreementPanes order={order} />}
-      </QueryState>
-    </Screen>
+    <QueryState
+      query={query}
+      skeleton={
+        <Screen>
+          <SkeletonList />
+        </Screen>
+      }>
+      {order => <AgreementPanes order={order} />}
+    </QueryState>
   );
 }
 

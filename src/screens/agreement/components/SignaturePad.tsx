@@ -14,13 +14,12 @@ import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Svg, {Line, Path, Text as SvgText} from 'react-native-svg';
 
 import {createStyleHook} from '../../../theme/createStyleHook';
-import {fonts, lightTheme, radii} from '../../../theme/theme';
+import {fonts, lightTheme, radii, typography} from '../../../theme/theme';
 
 // The pad is dark on white in both themes, as the signature is in the PDF.
 const PAD_COLORS = lightTheme.colors;
 const BASELINE_Y = SIGNATURE_HEIGHT * 0.76;
 const BASELINE_INSET = 60;
-const HINT_FONT_SIZE = 40;
 
 const SignaturePath = memo(
   ({signature}: {signature: Signature}): ReactElement => (
@@ -52,6 +51,7 @@ export function SignaturePad({
   const [activeStroke, setActiveStroke] = useState<SignatureStroke>([]);
   // Several touch events can arrive between two renders.
   const activeStrokeRef = useRef(activeStroke);
+  const hintFontSize = (typography.body.fontSize * SIGNATURE_WIDTH) / padWidth;
 
   function updateActiveStroke(stroke: SignatureStroke): void {
     activeStrokeRef.current = stroke;
@@ -87,7 +87,9 @@ export function SignaturePad({
         accessible
         role="img"
         aria-label="Signature pad"
-        onLayout={event => setPadWidth(event.nativeEvent.layout.width)}
+        onLayout={event =>
+          setPadWidth(event.nativeEvent.layout.width || padWidth)
+        }
         style={[styles.pad, isInvalid && styles.invalid]}>
         <Svg
           width="100%"
@@ -104,10 +106,10 @@ export function SignaturePad({
           {value.length === 0 && (
             <SvgText
               x={BASELINE_INSET}
-              y={BASELINE_Y + HINT_FONT_SIZE * 1.5}
+              y={BASELINE_Y + hintFontSize * 1.5}
               fill={PAD_COLORS.textSecondary}
               fontFamily={fonts.medium}
-              fontSize={HINT_FONT_SIZE}>
+              fontSize={hintFontSize}>
               Sign here
             </SvgText>
           )}
