@@ -24,7 +24,7 @@ function renderStatus(routes = {}) {
       <OfflineBanner />
       <Clock timezone="UTC" />
     </>,
-    {routes},
+    {routes, locations: []},
   );
 }
 
@@ -36,7 +36,6 @@ it.each([
   await renderStatus({
     'GET /me': reply,
     'GET /locations': reply,
-    'GET /orders/events': reply,
   });
 
   expect(await screen.findByText(BANNER_TEXT)).toBeOnTheScreen();
@@ -46,7 +45,6 @@ it('refetches once the health probe succeeds', async () => {
   const {apiStub} = await renderStatus({
     'GET /me': NETWORK_ERROR,
     'GET /locations': NETWORK_ERROR,
-    'GET /orders/events': NETWORK_ERROR,
   });
   await screen.findByText(BANNER_TEXT);
 

@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {useDeviceServices} from '../context/DeviceServicesContext';
 import {useAppDispatch} from '../hooks/storeHooks';
 import {useIsOffline} from '../hooks/useIsOffline';
+import {useOrderListPrefetch} from '../screens/orders/useOrderListPrefetch';
 import {reportUnexpectedError} from '../services/reportUnexpectedError';
 import {syncStarted} from './orderSyncSlice';
 import {startOrderSync} from './startOrderSync';
@@ -26,6 +27,7 @@ export function OrderSync({locationId}: {locationId: string}): null {
     return isOffline ? undefined : dispatch(startOrderSync(locationId));
   }, [dispatch, isOffline, locationId]);
 
+  useOrderListPrefetch();
   useOrdersBadge();
   useNotificationPresses();
   return null;

@@ -7,10 +7,10 @@ import {type ReactElement, useState} from 'react';
 import {Badge, CountBadge} from '../../components/Badge';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
-import {ListRow} from '../../components/ListRow';
 import {QueryState, type QueryStatus} from '../../components/QueryState';
 import {SettingsRow} from '../../components/SettingsSection';
 import {Sheet} from '../../components/Sheet';
+import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useFormatters} from '../../hooks/useFormatters';
 
@@ -33,13 +33,14 @@ function RejectionCard({
   const {requestType, externalRef, rejectedAt, isPaid, reason} = rejection;
   return (
     <Card>
-      <ListRow
-        variant="plain"
-        title={`${LABEL_BY_REQUEST_TYPE[requestType]} ${externalRef || 'without a reference'}`}
-        subtitle={formatDateTime(rejectedAt)}
-        trailing={isPaid && <Badge label="Customer paid" tone="error" />}
-      />
+      <Text
+        variant="strong"
+        selectable>{`${LABEL_BY_REQUEST_TYPE[requestType]} ${externalRef || 'without a reference'}`}</Text>
       <Text selectable>{reason}</Text>
+      <Row justify="space-between">
+        <Text variant="caption">{formatDateTime(rejectedAt)}</Text>
+        {isPaid && <Badge label="Customer paid" tone="error" />}
+      </Row>
     </Card>
   );
 }
