@@ -1,5 +1,6 @@
 import {createPage} from '../../test/fixtures';
 import {createSignedInStore} from '../../test/testStore';
+import {customersApi} from '../services/customersApi';
 import {ordersApi} from '../services/ordersApi';
 import {selectCachedFirstPage} from './orderCacheSlice';
 
@@ -38,6 +39,19 @@ it('leaves its state identical after an unchanged response', async () => {
   await loadList(store, FILTER);
 
   expect(store.getState().orderCache).toBe(previousState);
+});
+
+it('is cleared when a customer is erased', async () => {
+  const {store} = createSignedInStore({
+    routes: {...routes, 'POST /customers/customer-1/erase': {}},
+  });
+  await loadList(store, FILTER);
+
+  await store.dispatch(
+    customersApi.endpoints.eraseCustomer.initiate('customer-1'),
+  );
+
+  expect(store.getState().orderCache.firstPages).toEqual([]);
 });
 
 it('keeps at most 30 orders', async () => {

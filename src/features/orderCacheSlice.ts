@@ -2,6 +2,7 @@ import type {Order, OrderSummary} from '@dueback/domain/api/orders';
 import {createSlice, original} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 
+import {customersApi} from '../services/customersApi';
 import {type OrderListFilter, ordersApi} from '../services/ordersApi';
 
 /** Every list of three locations. */
@@ -50,6 +51,11 @@ export const orderCacheSlice = createSlice({
   reducers: {},
   extraReducers: builder =>
     builder
+      // Cached orders contain the erased customer's personal data.
+      .addMatcher(
+        customersApi.endpoints.eraseCustomer.matchFulfilled,
+        state => ({...state, ...initialState}),
+      )
       .addMatcher(
         ordersApi.endpoints.getOrder.matchFulfilled,
         (state, {payload}) => {

@@ -11,7 +11,7 @@ import type {Page} from '@dueback/domain/api/pagination';
 import {api, ORDER_CHANGE_TAGS} from './api';
 import {createPagedQuery, type PageCursor} from './pagination';
 
-const customersApi = api.injectEndpoints({
+export const customersApi = api.injectEndpoints({
   endpoints: build => ({
     listCustomers: build.infiniteQuery<
       Page<Customer>,

@@ -112,6 +112,7 @@ test('an Admin repays a card refund that failed', async ({page, store}) => {
   await fillField(page, 'Reason', 'Rain');
   await pressButton(page, 'Refund');
   await pressButton(page, 'Cancel refund');
+  await pressButton(page, 'Not approved');
 
   await pressButton(page, 'Repaid another way');
   await page.getByRole('radio', {name: 'Cash from drawer'}).click();

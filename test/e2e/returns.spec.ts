@@ -91,3 +91,20 @@ test('a scanned SKU lists only the orders that have it out', async ({
 
   await expect(rows).toHaveText([/1 × Kayak/]);
 });
+
+test('a deposit goes back through the card reader', async ({
+  page,
+  store,
+  terminal: _terminal,
+}) => {
+  const item = await store.createItem({depositAmount: 5000});
+  const order = await store.createDraft(item);
+  await store.payOrder(order, {method: 'card'});
+  await expect.poll(() => store.getOrder(order)).toMatchObject({amountDue: 0});
+  await store.api.post(`/orders/${order.id}/handover`);
+  await openCheckin(page, store, order);
+
+  await pressButton(page, 'Confirm check-in');
+
+  await expect(page.getByText('$50.00 refunded')).toBeVisible();
+});

@@ -65,6 +65,21 @@ describe('details', () => {
     expect(openUrl).toHaveBeenCalledWith('tel:+15550100142');
   });
 
+  it('saves a note', async () => {
+    const record = createConfirmedOrder();
+    const {apiStub} = await renderOrder(record, {
+      routes: {'PUT /orders/order/notes': createApiOrder(record)},
+    });
+
+    await pressButton('Add note');
+    await enterText('Note', 'Needs a child seat');
+    await pressButton('Save');
+
+    expect(apiStub.getRequests('PUT /orders/order/notes')[0].body).toEqual({
+      notes: 'Needs a child seat',
+    });
+  });
+
   it('names the item that is short', async () => {
     await renderOrder(createConfirmedOrder(), {
       fields: {shortages: [{itemId: 'bike', shortQty: 1}]},

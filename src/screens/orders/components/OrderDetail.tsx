@@ -7,7 +7,7 @@ import {OrderBadges} from './OrderBadges';
 import {OrderHeader} from './OrderHeader';
 import {OrderHistory} from './OrderHistory';
 import {OrderLines} from './OrderLines';
-import {OrderNotes} from './OrderNotes';
+import {OrderNoteButton} from './OrderNoteButton';
 import {OrderNotices} from './OrderNotices';
 import {OrderPayments} from './OrderPayments';
 import {QueryState} from '../../../components/QueryState';
@@ -61,7 +61,9 @@ export function OrderDetail({orderId}: {orderId: string}): ReactElement {
       query={{...query, currentData: query.currentData ?? fallbackOrder}}>
       {order => (
         <Column role="region" aria-label="Order details" flex={1}>
-          <OrderHeader order={order} />
+          <OrderHeader order={order}>
+            <OrderNoteButton order={order} />
+          </OrderHeader>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}>
@@ -74,7 +76,6 @@ export function OrderDetail({orderId}: {orderId: string}): ReactElement {
                 <OrderPayments order={order} />
               </Column>
               <Column style={styles.column}>
-                <OrderNotes order={order} />
                 <OrderHistory order={order} />
               </Column>
             </Row>

@@ -3,12 +3,16 @@ import {IconAvatar, InitialsAvatar} from '../../../components/Avatar';
 import {IconButton} from '../../../components/IconButton';
 import {Linking} from 'react-native';
 import type {Order} from '@dueback/domain/api/orders';
-import type {ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {Text} from '../../../components/Text';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useToast} from '../../../context/ToastContext';
 
-export function OrderHeader({order}: {order: Order}): ReactElement {
+/** `children` are further icon buttons. */
+export function OrderHeader({
+  order,
+  children,
+}: PropsWithChildren<{order: Order}>): ReactElement {
   const navigation = useAppNavigation();
   const toast = useToast();
   const {customer} = order;
@@ -35,15 +39,16 @@ export function OrderHeader({order}: {order: Order}): ReactElement {
           {[customer?.name ?? 'Walk-in', phone].filter(Boolean).join(' · ')}
         </Text>
       </Column>
-      {customer && (
-        <Row gap="none">
-          {phone ? (
-            <IconButton
-              icon="call-outline"
-              label={`Call ${customer.name}`}
-              onPress={() => callCustomer(phone)}
-            />
-          ) : null}
+      <Row gap="none">
+        {children}
+        {phone ? (
+          <IconButton
+            icon="call-outline"
+            label={`Call ${customer.name}`}
+            onPress={() => callCustomer(phone)}
+          />
+        ) : null}
+        {customer && (
           <IconButton
             icon="person-circle-outline"
             label="Open customer"
@@ -51,8 +56,8 @@ export function OrderHeader({order}: {order: Order}): ReactElement {
               navigation.navigate('CustomerDetail', {customerId: customer.id})
             }
           />
-        </Row>
-      )}
+        )}
+      </Row>
     </Row>
   );
 }

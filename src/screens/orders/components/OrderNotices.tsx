@@ -26,6 +26,7 @@ export function OrderNotices({order}: {order: Order}): ReactElement {
       {order.warnings.map(warning => (
         <Notice key={warning} tone="warning" message={warning} />
       ))}
+      <Notice icon="document-text-outline" message={order.notes} />
     </>
   );
 }

@@ -60,13 +60,14 @@ function AdjustmentRow({adjustment}: {adjustment: Adjustment}): ReactElement {
 
 export function OrderPayments({order}: {order: Order}): ReactElement {
   const amountOwed = getAmountOwed(order);
+  const adjustments = order.adjustments.filter(({amount}) => amount !== 0);
   return (
     <Column gap="sm">
       <Text role="heading" variant="label">
         Payments
       </Text>
       <TotalsSummary totals={order} terms={order.terms} />
-      {order.adjustments.map(adjustment => (
+      {adjustments.map(adjustment => (
         <AdjustmentRow key={adjustment.id} adjustment={adjustment} />
       ))}
       {order.tenders.length > 0 && <Divider />}

@@ -1,3 +1,4 @@
+import {useResponsive} from '../../../hooks/useResponsive';
 import {AmountRow} from '../../../components/AmountRow';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -36,9 +37,11 @@ function SettlementTotal({preview}: {preview: CheckinPreview}): ReactElement {
 
 export function CheckinForm({order}: {order: Order}): ReactElement {
   const {formatDateTime} = useFormatters();
+  const {isWide} = useResponsive();
   const isOffline = useIsOffline();
   const checkin = useCheckin(order);
   const {values, changeValues, preview, submit} = checkin;
+  const feeTotal = (preview?.lateFee ?? 0) + checkin.damageFee;
 
   return (
     <OrderChangeLayout
@@ -47,6 +50,10 @@ export function CheckinForm({order}: {order: Order}): ReactElement {
       footer={
         <>
           <Notice tone="error" message={checkin.submitErrorMessage} />
+          {/* On a narrow screen the summary can be scrolled out of view. */}
+          {!isWide && feeTotal > 0 && (
+            <AmountRow label="Fees" amount={feeTotal} />
+          )}
           {preview && <SettlementTotal preview={preview} />}
           <Button
             label="Confirm check-in"

@@ -1,3 +1,4 @@
+import {useResponsive} from '../../../hooks/useResponsive';
 import {Badge} from '../../../components/Badge';
 import {
   CONDITION_OPTIONS,
@@ -41,6 +42,7 @@ export function CheckinLineCard({
   counts,
   onChange,
 }: CheckinLineCardProps): ReactElement {
+  const {isPhone} = useResponsive();
   const outstandingQty = getOutstandingQty(line);
   const remainingQty = outstandingQty - sumReturnCounts(counts);
   return (
@@ -73,7 +75,7 @@ export function CheckinLineCard({
             <Row
               key={condition}
               gap="sm"
-              justify="flex-end"
+              justify={isPhone ? 'space-between' : 'flex-end'}
               style={styles.stepper}>
               <Text
                 variant="captionStrong"

@@ -1,0 +1,24 @@
+import {IconButton} from '../../../components/IconButton';
+import {NotesSheet} from '../sheets/NotesSheet';
+import type {Order} from '@dueback/domain/api/orders';
+import {type ReactElement, useState} from 'react';
+import {useIsOffline} from '../../../hooks/useIsOffline';
+
+export function OrderNoteButton({order}: {order: Order}): ReactElement {
+  const isOffline = useIsOffline();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = (): void => setIsSheetOpen(false);
+  return (
+    <>
+      <IconButton
+        icon="document-text-outline"
+        label={order.notes ? 'Edit note' : 'Add note'}
+        isDisabled={isOffline}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <NotesSheet order={order} onSaved={closeSheet} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
