@@ -52,9 +52,12 @@ export function StatisticCard({
       {footer && (
         <>
           <Divider />
-          <Row align="flex-start">
+          <Row isWrapping align="flex-start">
             {footer.map(statistic => (
-              <Column key={statistic.label} flex={1} gap="none">
+              <Column
+                key={statistic.label}
+                gap="none"
+                style={styles.footerCell}>
                 <Text variant="caption">{statistic.label}</Text>
                 <Text variant="strong" isTabular>
                   {statistic.value}
@@ -68,4 +71,7 @@ export function StatisticCard({
   );
 }
 
-const styles = StyleSheet.create({card: {flexGrow: 1}});
+const styles = StyleSheet.create({
+  card: {flexGrow: 1},
+  footerCell: {flexGrow: 1, flexShrink: 1},
+});

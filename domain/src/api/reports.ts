@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import type {LedgerEntry} from '../orders/ledger';
 import type {OrderChannel, OrderStatus, Tender} from '../orders/types';
+import type {Instant} from '../time/zones';
 import {businessDateSchema, idSchema} from './fields';
 import {pageQuerySchema} from './pagination';
 
@@ -113,8 +114,8 @@ export interface EmployeeReportRow extends ReportRow {
 export interface JournalRow {
   id: string;
   businessDate: string;
-  /** `YYYY-MM-DDTHH:mm` in the location's time zone. */
-  localDateTime: string;
+  createdAt: Instant;
+  timezone: string;
   locationName: string;
   orderId: string;
   orderNumber: string;

@@ -11,6 +11,7 @@ import {
   createTextColumn,
   type TableColumn,
 } from '../tableColumns';
+import {getLocalDateTime} from '../time/zones';
 import {
   LABEL_BY_LEDGER_ENTRY_KIND,
   LABEL_BY_TENDER_TYPE,
@@ -19,7 +20,11 @@ import {
 
 const JOURNAL_COLUMNS: TableColumn<JournalRow>[] = [
   createTextColumn('Business date', 'businessDate', 'date'),
-  createTextColumn('Local time', 'localDateTime', 'localDateTime'),
+  {
+    header: 'Local time',
+    type: 'localDateTime',
+    getValue: row => getLocalDateTime(row.createdAt, row.timezone),
+  },
   createTextColumn('Location', 'locationName'),
   createTextColumn('Order', 'orderNumber'),
   createTextColumn('Online reference', 'externalRef'),

@@ -5,8 +5,7 @@ import type {
   LedgerRow,
   TenderRow,
 } from '@dueback/domain/api/reports';
-import {getLocalDateTime} from '@dueback/domain/time/zones';
-import type {SelectQueryBuilder} from 'kysely';
+import {type SelectQueryBuilder, sql} from 'kysely';
 
 import type {BusinessScope} from '../../context';
 import {selectPage} from '../../database/pagination';
@@ -19,14 +18,8 @@ type EntryQuery<Fields> = SelectQueryBuilder<
   Fields
 >;
 
-type StoredJournalRow = Omit<JournalRow, 'localDateTime' | 'orderNumber'> & {
-  createdAt: Date;
-  timezone: string;
-  number: number;
-};
-
 /** Adds the columns and the filter that both journals share. Left joins keep the journal's primary key as the scan order. */
-async function selectJournalPage<Fields>(
+function selectJournalPage<Fields>(
   entryQuery: EntryQuery<Fields>,
   businessId: string,
   {from, to, locationId, ...pageQuery}: JournalQuery,
@@ -40,7 +33,7 @@ async function selectJournalPage<Fields>(
       'entries.businessDate',
       'entries.createdAt',
       'entries.orderId',
-      'orders.number',
+      sql<string>`cast(orders.number as char)`.as('orderNumber'),
       'orders.externalRef',
       'locations.name as locationName',
       'locations.timezone',
@@ -48,23 +41,17 @@ async function selectJournalPage<Fields>(
     ])
     .where('entries.businessId', '=', businessId)
     .where(({between}) => between('entries.businessDate', from, to))
-    .$castTo<StoredJournalRow>();
+    .$castTo<JournalRow & Fields>();
   if (locationId) {
     query = query.where('entries.locationId', '=', locationId);
   }
-  const page = await selectPage(query, pageQuery, {
+  return selectPage(query, pageQuery, {
     column: 'entries.businessDate',
     columnType: 'instant',
     idColumn: 'entries.id',
     direction: 'asc',
     getValue: row => new Date(row.businessDate),
   });
-  const data = page.data.map(({createdAt, timezone, number, ...row}) => ({
-    ...row,
-    orderNumber: String(number),
-    localDateTime: getLocalDateTime(createdAt, timezone),
-  }));
-  return {...page, data: data as (JournalRow & Fields)[]};
 }
 
 export function selectLedgerPage(

@@ -4,11 +4,13 @@ import type {PropsWithChildren, ReactElement} from 'react';
 
 import {Column, Row} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
+import {useResponsive} from '../../../hooks/useResponsive';
 import {getReportTitle, type ReportName} from '../reportOptions';
 
 interface ReportHeadingProps extends PropsWithChildren {
   reportName: ReportName;
   range: DateRange;
+  /** Shown on a phone, where the location filter is only an icon. */
   locationName?: string;
 }
 
@@ -18,6 +20,7 @@ export function ReportHeading({
   locationName,
   children,
 }: ReportHeadingProps): ReactElement {
+  const {isPhone} = useResponsive();
   return (
     <Row gap="sm">
       <Column flex={1} gap="none">
@@ -26,8 +29,12 @@ export function ReportHeading({
         </Text>
         <Text variant="caption" numberOfLines={2}>
           {describeDateRange(range)}
-          {locationName && ` · ${locationName}`}
         </Text>
+        {isPhone && locationName ? (
+          <Text variant="caption" numberOfLines={1}>
+            {locationName}
+          </Text>
+        ) : null}
       </Column>
       {children}
     </Row>

@@ -35,11 +35,15 @@ export function TableHeader<Entry>({
 }: TableHeaderProps<Entry>): ReactElement {
   const styles = useTableStyles();
   const {colors} = useTheme();
+  const mainFigure = columns.find(isNumericColumn);
 
   function renderCell(column: TableColumn<Entry>): ReactElement {
     const isNumeric = isNumericColumn(column);
     const isSorted = sortOrder?.column === column;
-    const columnStyle = isNumeric ? styles.numericCell : styles.textCell;
+    const columnStyle = [
+      isNumeric ? styles.numericCell : styles.textCell,
+      column === mainFigure && styles.mainFigureCell,
+    ];
     const style = [styles.headerCell, !(isCompact && onSort) && columnStyle];
     const label = (
       <Text
@@ -80,7 +84,6 @@ export function TableHeader<Entry>({
     );
   }
 
-  const mainFigure = columns.find(isNumericColumn);
   const alignedColumns = columns.filter(
     (column, index) => !isCompact || index === 0 || column === mainFigure,
   );

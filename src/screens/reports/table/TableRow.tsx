@@ -45,7 +45,10 @@ function ColumnCells({cells, caption, isTotal}: CellsProps): ReactElement[] {
   return cells.map((cell, index) => (
     <View
       key={cell.header}
-      style={cell.isNumeric ? styles.numericCell : styles.textCell}>
+      style={[
+        cell.isNumeric ? styles.numericCell : styles.textCell,
+        cell === mainFigure && styles.mainFigureCell,
+      ]}>
       <Text
         variant={isTotal || cell === mainFigure ? 'strong' : 'body'}
         color={cell.isBlank ? 'textSecondary' : 'textPrimary'}
