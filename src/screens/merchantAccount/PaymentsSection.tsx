@@ -46,7 +46,7 @@ function ReaderRow({location, onPress}: ReaderRowProps): ReactElement {
           tone="warning"
           message={status.message}
           action={{
-            label: 'Test again',
+            label: 'Retry',
             isLoading: query.isFetching,
             onPress: query.refetch,
           }}
@@ -67,7 +67,7 @@ export function PaymentsSection(): ReactElement {
       <SettingsSection title="Payments">
         {isAdmin && (
           <SettingsRow
-            icon="business-outline"
+            icon="wallet-outline"
             title="Merchant account"
             description={describeAccount(business)}
             tone={business.merchantAccountType ? 'accent' : 'warning'}

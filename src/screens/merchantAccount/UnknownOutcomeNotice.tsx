@@ -3,6 +3,7 @@ import {requiresManualSettlement} from '@dueback/domain/orders/readerOutcome';
 import type {Tender} from '@dueback/domain/orders/types';
 import {type ReactElement, useState} from 'react';
 
+import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {useIsAdmin} from '../../hooks/sessionHooks';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -30,14 +31,20 @@ function TenderNotice({
   const canSettle = useIsAdmin() && requiresManualSettlement(tender, now);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const noun = tender.type === 'refund' ? 'refund' : 'payment';
-  const action = {label: 'Record result', onPress: () => setIsSheetOpen(true)};
   return (
     <>
       <Notice
         tone="warning"
         message={`The card reader has not confirmed a ${formatMoney(tender.amount)} ${noun}. ${describeNextStep(tender, now)}`}
-        action={canSettle ? action : undefined}
       />
+      {canSettle && (
+        <Button
+          label="Record result"
+          variant="tinted"
+          size="small"
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
       {isSheetOpen && (
         <SettleOutcomeSheet
           order={order}
