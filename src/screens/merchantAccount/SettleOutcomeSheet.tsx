@@ -30,6 +30,14 @@ const REFUND_CHOICE = {
   hint: 'If it was not refunded, the amount shows as owed to the customer.',
 };
 
+/** A full refund has no reference of its own, so a refund is found through its payment. */
+function describeLookup(order: Order, tender: Tender): string {
+  const source = order.tenders.find(({id}) => id === tender.sourceTenderId);
+  return source
+    ? `In your payment provider’s records, open the payment ${source.providerRef} and look for this refund.`
+    : `Search your payment provider’s records for the reference ${getSaleReference(order, tender)}.`;
+}
+
 interface SettleOutcomeSheetProps {
   order: Order;
   tender: Tender;
@@ -63,10 +71,7 @@ export function SettleOutcomeSheet({
       subtitle={`${formatMoney(tender.amount)} · ${formatDateTime(tender.createdAt)}`}
       form={form}
       onClose={onClose}>
-      <Text>
-        Search your payment provider’s records for the reference{' '}
-        {getSaleReference(order, tender)}.
-      </Text>
+      <Text>{describeLookup(order, tender)}</Text>
       <SegmentedField
         form={form}
         name="outcome"
