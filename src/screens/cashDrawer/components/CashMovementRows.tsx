@@ -35,7 +35,7 @@ export function CashMovementRows({
             key={movement.id}
             variant="plain"
             title={movement.reason}
-            subtitle={`${movement.userName} · ${formatDateTime(movement.createdAt)}`}
+            subtitle={`${formatDateTime(movement.createdAt)} · ${movement.userName}`}
             leading={<IconAvatar icon={icon} tone={tone} />}
             value={sign + formatMoney(movement.amount)}
           />

@@ -6,6 +6,7 @@ import {Skeleton} from '../../../components/Skeleton';
 import {Row} from '../../../components/Stack';
 import {StatisticCard} from '../../../components/StatisticCard';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useResponsive} from '../../../hooks/useResponsive';
 import {useGetCustomerSummaryQuery} from '../../../services/customersApi';
 
 const CARD_MIN_WIDTH = 170;
@@ -16,6 +17,7 @@ export function CustomerStatistics({
   customerId: string;
 }): ReactElement {
   const {formatMoney} = useFormatters();
+  const {isPhone} = useResponsive();
   const query = useGetCustomerSummaryQuery(customerId);
   return (
     <QueryState query={query} skeleton={<Skeleton height={78} />}>
@@ -31,7 +33,7 @@ export function CustomerStatistics({
             <StatisticCard
               icon="time-outline"
               tone={lateReturnCount > 0 ? 'warning' : 'success'}
-              label="Late returns"
+              label={isPhone ? 'Late' : 'Late returns'}
               value={String(lateReturnCount)}
               minWidth={CARD_MIN_WIDTH}
             />
