@@ -138,6 +138,7 @@ describe('tiles', () => {
       {'GET /items': createPage([...tents, BIKE])},
       ProfiledRegister,
     );
+    await screen.findByText('Tent 0');
     await act(() => jest.advanceTimersByTimeAsync(1000));
     renderedIds.clear();
 

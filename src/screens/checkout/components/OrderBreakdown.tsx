@@ -15,6 +15,7 @@ import {TotalsSummary} from '../../../components/TotalsSummary';
 /** The lines, totals, fees and payments that explain what is due. */
 export function OrderBreakdown({order}: {order: Order}): ReactElement {
   const tenders = order.tenders.filter(({status}) => status === 'succeeded');
+  const adjustments = order.adjustments.filter(({amount}) => amount !== 0);
   return (
     <Column gap="sm">
       {order.lines.map(line => (
@@ -29,7 +30,7 @@ export function OrderBreakdown({order}: {order: Order}): ReactElement {
         totals={{...order, deposit: order.depositHeld + order.depositDue}}
         terms={order.terms}
       />
-      {order.adjustments.map(({id, kind, amount}) => (
+      {adjustments.map(({id, kind, amount}) => (
         <AmountRow
           key={id}
           label={LABEL_BY_ADJUSTMENT_KIND[kind]}

@@ -4,7 +4,7 @@ import {
   hasPrice,
   resolvePriceTiers,
 } from '@dueback/domain/pricing/unitPrice';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useDeferredValue, useState} from 'react';
 
 import {ChipRow} from '../../../components/Chip';
 import type {EmptyStateProps} from '../../../components/EmptyState';
@@ -42,6 +42,10 @@ export function ItemBrowser({
   // A search covers every category.
   const categoryId = search.trim() ? null : selectedCategoryId;
   const items = useFilteredItems(catalogue, search, categoryId);
+  // Deferred, so that rendering the grid never delays a scanner's keystrokes.
+  const gridItems = useDeferredValue(items);
+  // Each filter gets a new list, because FlashList throws when a row that it has just dropped reports its size.
+  const gridKey = useDeferredValue(`${categoryId}:${search}`);
 
   function selectCategory(id: string | null): void {
     setSearch('');
@@ -117,8 +121,8 @@ export function ItemBrowser({
         />
       )}
       <List
-        key={categoryId}
-        items={items}
+        key={gridKey}
+        items={gridItems}
         query={combineQueryStatuses([catalogue.query, availability.query])}
         renderItem={renderTile}
         getKey={item => item.id}
