@@ -1,3 +1,4 @@
+import {calculateGrossAmount} from '@dueback/domain/pricing/totals';
 import {type AsyncAction, useAsyncAction} from '../../hooks/useAsyncAction';
 import type {CheckinPreview} from '@dueback/domain/orders/checkin';
 import {
@@ -32,6 +33,8 @@ export interface Checkin {
   hasLines: boolean;
   hasDamage: boolean;
   damageFee: number;
+  /** Both fees, with the late fee's tax. */
+  feeTotal: number;
   /** Keeps the previous values' result while the current one loads. */
   preview: CheckinPreview | undefined;
   previewQuery: QueryStatus;
@@ -93,6 +96,13 @@ export function useCheckin(order: Order): Checkin {
     error => setSubmitErrorMessage(getErrorMessage(error)),
   );
 
+  const preview =
+    settlement ??
+    (hasLines && !previewQuery.error ? settlementQuery.data : undefined);
+  const grossLateFee = preview
+    ? calculateGrossAmount(preview.lateFee, preview.lateFeeTax, order.terms)
+    : 0;
+
   return {
     values,
     changeValues(changes) {
@@ -102,9 +112,8 @@ export function useCheckin(order: Order): Checkin {
     hasLines,
     hasDamage,
     damageFee,
-    preview:
-      settlement ??
-      (hasLines && !previewQuery.error ? settlementQuery.data : undefined),
+    feeTotal: grossLateFee + damageFee,
+    preview,
     previewQuery,
     canSubmit: settlement !== undefined,
     submitErrorMessage,

@@ -1,3 +1,4 @@
+import {useResponsive} from '../../../hooks/useResponsive';
 import {Column, Row} from '../../../components/Stack';
 import {IconAvatar, InitialsAvatar} from '../../../components/Avatar';
 import {IconButton} from '../../../components/IconButton';
@@ -15,6 +16,7 @@ export function OrderHeader({
 }: PropsWithChildren<{order: Order}>): ReactElement {
   const navigation = useAppNavigation();
   const toast = useToast();
+  const {isPhone} = useResponsive();
   const {customer} = order;
 
   function callCustomer(phone: string): void {
@@ -36,7 +38,9 @@ export function OrderHeader({
           Order #{order.number}
         </Text>
         <Text variant="caption">
-          {[customer?.name ?? 'Walk-in', phone].filter(Boolean).join(' · ')}
+          {[customer?.name ?? 'Walk-in', phone]
+            .filter(Boolean)
+            .join(isPhone ? '\n' : ' · ')}
         </Text>
       </Column>
       <Row gap="none">

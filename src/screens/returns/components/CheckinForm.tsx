@@ -40,8 +40,7 @@ export function CheckinForm({order}: {order: Order}): ReactElement {
   const {isWide} = useResponsive();
   const isOffline = useIsOffline();
   const checkin = useCheckin(order);
-  const {values, changeValues, preview, submit} = checkin;
-  const feeTotal = (preview?.lateFee ?? 0) + checkin.damageFee;
+  const {values, changeValues, preview, feeTotal, submit} = checkin;
 
   return (
     <OrderChangeLayout
