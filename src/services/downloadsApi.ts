@@ -5,6 +5,9 @@ import {runQuery} from './baseQuery';
 import {sendRequest} from './sendRequest';
 import type {StoreServices} from './storeServices';
 
+/** A year's ledger of a large chain is tens of megabytes. */
+const SHARED_FILE_TIMEOUT_MS = 120_000;
+
 export interface Download {
   url: string;
   params?: object;
@@ -17,11 +20,13 @@ type DownloadRequest = Pick<Download, 'url' | 'params'>;
 async function downloadBase64(
   services: StoreServices,
   {url, params}: DownloadRequest,
+  timeoutMs?: number,
 ): Promise<string> {
   const response = await sendRequest(services, {
     url,
     params,
     responseType: 'arraybuffer',
+    timeoutMs,
   });
   return fromByteArray(new Uint8Array(response.data));
 }
@@ -35,7 +40,11 @@ export const downloadsApi = api.injectEndpoints({
     shareDownload: build.mutation<null, Download>({
       queryFn: ({fileName, mimeType, ...request}, queryApi) =>
         runQuery(queryApi, async services => {
-          const base64Content = await downloadBase64(services, request);
+          const base64Content = await downloadBase64(
+            services,
+            request,
+            SHARED_FILE_TIMEOUT_MS,
+          );
           await services.deviceServices.sharing.shareFile({
             fileName,
             mimeType,

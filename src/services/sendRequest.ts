@@ -21,6 +21,8 @@ export interface ApiRequest {
   body?: unknown;
   upload?: Upload;
   responseType?: 'json' | 'arraybuffer';
+  /** Replaces the client's default timeout. */
+  timeoutMs?: number;
   /** Sends no access token. */
   isPublic?: boolean;
   /** Sends an `Idempotency-Key`, which an equal request reuses until the server gives a definite answer. */
@@ -59,6 +61,7 @@ function sendOnce(
     params,
     headers,
     responseType,
+    timeout: request.timeoutMs,
     ...(upload ? createUploadConfig(upload) : {data: body}),
   });
 }

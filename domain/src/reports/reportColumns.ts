@@ -92,5 +92,5 @@ export const EMPLOYEE_COLUMNS: TableColumn<EmployeeReportRow>[] = [
   createMoneyColumn('Discounts', 'manualDiscountAmount'),
   createMoneyColumn('Waived fees', 'waivedAmount'),
   createMoneyColumn('Written off', 'writtenOffAmount'),
-  createNumberColumn('Sales made', 'orderCount'),
+  createNumberColumn('Sales', 'orderCount'),
 ];

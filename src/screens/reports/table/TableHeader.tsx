@@ -10,7 +10,7 @@ import {Touchable} from '../../../components/Touchable';
 import {useTheme} from '../../../context/ThemeContext';
 import type {ColorName} from '../../../theme/theme';
 import type {TableLayout} from './TableRow';
-import {useTableStyles} from './tableStyles';
+import {getColumnFlex, useTableStyles} from './tableStyles';
 
 export interface SortOrder<Entry> {
   column: TableColumn<Entry>;
@@ -41,8 +41,8 @@ export function TableHeader<Entry>({
     const isNumeric = isNumericColumn(column);
     const isSorted = sortOrder?.column === column;
     const columnStyle = [
-      isNumeric ? styles.numericCell : styles.textCell,
-      column === mainFigure && styles.mainFigureCell,
+      {flex: getColumnFlex(columns, column)},
+      isNumeric && styles.numericHeaderCell,
     ];
     const style = [styles.headerCell, !(isCompact && onSort) && columnStyle];
     const label = (

@@ -7,7 +7,7 @@ import {Icon} from '../../../components/Icon';
 import {Column, Row} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
-import {CHEVRON_SIZE, useTableStyles} from './tableStyles';
+import {CHEVRON_SIZE, getColumnFlex, useTableStyles} from './tableStyles';
 import {useCellFormatter} from './useCellFormatter';
 
 export interface TableLayout<Entry> {
@@ -31,6 +31,7 @@ interface Cell {
   text: string;
   isNumeric: boolean;
   isBlank: boolean;
+  flex: number;
 }
 
 interface CellsProps {
@@ -40,15 +41,9 @@ interface CellsProps {
 }
 
 function ColumnCells({cells, caption, isTotal}: CellsProps): ReactElement[] {
-  const styles = useTableStyles();
   const mainFigure = cells.find(cell => cell.isNumeric);
   return cells.map((cell, index) => (
-    <View
-      key={cell.header}
-      style={[
-        cell.isNumeric ? styles.numericCell : styles.textCell,
-        cell === mainFigure && styles.mainFigureCell,
-      ]}>
+    <View key={cell.header} style={{flex: cell.flex}}>
       <Text
         variant={isTotal || cell === mainFigure ? 'strong' : 'body'}
         color={cell.isBlank ? 'textSecondary' : 'textPrimary'}
@@ -128,6 +123,7 @@ export function TableRow<Entry>({
     ),
     isNumeric: isNumericColumn(column),
     isBlank: !values[index],
+    flex: getColumnFlex(columns, column),
   }));
   const label = cells
     .map(({header, text}, index) => (index === 0 ? text : `${header} ${text}`))

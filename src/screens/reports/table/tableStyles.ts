@@ -1,7 +1,23 @@
+import {isNumericColumn} from '@dueback/domain/reports/tableRows';
+import type {TableColumn} from '@dueback/domain/tableColumns';
+
 import {createStyleHook} from '../../../theme/createStyleHook';
 import {radii, sizes, spacing} from '../../../theme/theme';
 
 export const CHEVRON_SIZE = 16;
+
+export function getColumnFlex<Row>(
+  columns: readonly TableColumn<Row>[],
+  column: TableColumn<Row>,
+): number {
+  if (!isNumericColumn(column)) {
+    return column === columns[0] ? 1.6 : 1.4;
+  }
+  if (column === columns.find(isNumericColumn)) {
+    return 1.35;
+  }
+  return column.type === 'number' ? 0.9 : 1.15;
+}
 
 /** Each row draws its part of the card's border, because the rows are separate cells of a virtualized list. */
 export const useTableStyles = createStyleHook(({colors}) => ({
@@ -39,9 +55,7 @@ export const useTableStyles = createStyleHook(({colors}) => ({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  textCell: {flex: 1.6},
-  numericCell: {flex: 1, justifyContent: 'flex-end'},
-  mainFigureCell: {flex: 1.3},
+  numericHeaderCell: {justifyContent: 'flex-end'},
   chevron: {width: CHEVRON_SIZE},
   detail: {width: '47%'},
 }));
