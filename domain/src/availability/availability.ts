@@ -1,3 +1,4 @@
+import {sumBy} from '../collections';
 import {HOUR_MS, MINUTE_MS} from '../time/constants';
 import type {RentalPeriod} from '../time/rentalPeriod';
 import {getEpochMs} from '../time/zones';
@@ -119,4 +120,21 @@ export function calculateAvailableUnits(
   now: Date,
 ): number {
   return Math.max(0, calculateSpareUnits(stock, interval, now));
+}
+
+/** Returns the units that are in the store and in service at `now`, whoever has booked them. */
+export function calculatePresentUnits(stock: ItemStock, now: Date): number {
+  // A unit that is out is absent even if the clock of the server that recorded it was ahead.
+  const outUnits = sumBy(
+    stock.reservations.filter(({state}) => state === 'out'),
+    ({qty}) => qty,
+  );
+  const downtimes = stock.reservations.filter(
+    ({state}) => state === 'downtime',
+  );
+  return calculateAvailableUnits(
+    {units: stock.units - outUnits, reservations: downtimes},
+    {startMs: now.getTime(), endMs: now.getTime()},
+    now,
+  );
 }

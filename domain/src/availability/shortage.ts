@@ -9,8 +9,8 @@ export interface ItemShortage {
   shortQty: number;
 }
 
-/** Returns how many units of a booking, itself among `stock.reservations`, may be unavailable. */
-export function calculateShortQty(
+/** Returns how many more units `stock` needs to cover everything reserved during a booking. */
+export function calculateMissingUnits(
   stock: ItemStock,
   reservation: Reservation,
   now: Date,
@@ -18,11 +18,19 @@ export function calculateShortQty(
   if (reservation.state !== 'booked' || reservation.endMs <= now.getTime()) {
     return 0;
   }
-  const missingUnits = Math.max(
-    0,
-    -calculateSpareUnits(stock, reservation, now),
+  return Math.max(0, -calculateSpareUnits(stock, reservation, now));
+}
+
+/** Returns how many units of a booking, itself among `stock.reservations`, may be unavailable. */
+export function calculateShortQty(
+  stock: ItemStock,
+  reservation: Reservation,
+  now: Date,
+): number {
+  return Math.min(
+    calculateMissingUnits(stock, reservation, now),
+    reservation.qty,
   );
-  return Math.min(missingUnits, reservation.qty);
 }
 
 /** `stocks` must include the items of order `orderId`. */

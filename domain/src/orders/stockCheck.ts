@@ -6,6 +6,7 @@
 import {ApiError} from '../api/errors';
 import {
   calculateAvailableUnits,
+  calculatePresentUnits,
   EMPTY_STOCK,
   type Interval,
   type ItemStock,
@@ -125,22 +126,9 @@ function calculateUnitsForDemand(
   demand: StockDemand,
   now: Date,
 ): number {
-  if (demand.type !== 'presence') {
-    return calculateAvailableUnits(stock, demand, now);
-  }
-  // A unit that is out is absent even if the clock of the server that recorded it was ahead.
-  const outUnits = sumBy(
-    stock.reservations.filter(({state}) => state === 'out'),
-    ({qty}) => qty,
-  );
-  const downtimes = stock.reservations.filter(
-    ({state}) => state === 'downtime',
-  );
-  return calculateAvailableUnits(
-    {units: stock.units - outUnits, reservations: downtimes},
-    demand,
-    now,
-  );
+  return demand.type === 'presence'
+    ? calculatePresentUnits(stock, now)
+    : calculateAvailableUnits(stock, demand, now);
 }
 
 /** Returns the first instant of `demand` at which its units are not all free. */

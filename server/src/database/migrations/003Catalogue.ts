@@ -36,6 +36,7 @@ export const catalogueMigration = createTablesMigration({
     location_id ${ID} NOT NULL,
     item_id ${ID} NOT NULL,
     units INT NOT NULL CHECK (units >= 0),
+    reduced_at DATETIME(3),
     PRIMARY KEY (location_id, item_id),
     FOREIGN KEY (location_id) REFERENCES locations (id) ON DELETE CASCADE,
     FOREIGN KEY (item_id) REFERENCES items (id) ON DELETE CASCADE`,

@@ -14,8 +14,7 @@ export const reservationsMigration = createTablesMigration({
     end_at DATETIME(3),
     resolution VARCHAR(20),
     resolved_by ${ID},
-    resolved_at DATETIME(3),
-    KEY by_resolution (location_id, resolution, start_at),
+    KEY by_end (location_id, end_at),
     FOREIGN KEY (location_id) REFERENCES locations (id) ON DELETE CASCADE,
     FOREIGN KEY (item_id) REFERENCES items (id) ON DELETE CASCADE`,
 

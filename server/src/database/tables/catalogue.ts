@@ -15,6 +15,8 @@ export interface CatalogueTables {
     locationId: string;
     itemId: string;
     units: number;
+    /** The last time that `units` was lowered. */
+    reducedAt: Date | null;
   };
   priceTiers: Table<
     PriceTier,

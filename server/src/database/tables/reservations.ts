@@ -1,3 +1,7 @@
+import type {
+  DowntimeCause,
+  DowntimeResolution,
+} from '@dueback/domain/api/stockChanges';
 import type {Reservation} from '@dueback/domain/availability/availability';
 
 import type {Table} from '../columns';
@@ -22,13 +26,12 @@ export interface ReservationTables {
     itemId: string;
     orderId: string | null;
     qty: number;
-    cause: 'damaged' | 'missing' | 'maintenance';
+    cause: DowntimeCause;
     note: string | null;
     startAt: Date;
-    /** Null when the downtime lasts until it is resolved. */
+    /** The scheduled end or the instant of the resolution; null while open-ended. */
     endAt: Date | null;
-    resolution: 'back_in_service' | 'written_off' | null;
+    resolution: DowntimeResolution | null;
     resolvedBy: string | null;
-    resolvedAt: Date | null;
   };
 }

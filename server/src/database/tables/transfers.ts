@@ -1,1 +1,12 @@
-export interface TransferTables {}
+export interface TransferTables {
+  transfers: {
+    id: string;
+    businessId: string;
+    itemId: string;
+    sourceLocationId: string;
+    destinationLocationId: string;
+    qty: number;
+    createdBy: string;
+    createdAt: Date;
+  };
+}

@@ -25,7 +25,7 @@ import {
   type StockedItem,
 } from './stockRepository';
 
-async function attachReservations(
+export async function attachReservations(
   context: BusinessContext,
   locationId: string,
   rows: readonly {itemId: string; units: number}[],

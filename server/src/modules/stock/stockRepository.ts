@@ -92,3 +92,38 @@ export async function upsertStock(
       .execute();
   }
 }
+
+/** Locks one item's rows in the order of `locationIds`. A missing row is created with 0 units. */
+export async function lockOrCreateStockRows(
+  {database, businessId}: BusinessScope,
+  itemId: string,
+  locationIds: readonly string[],
+): Promise<void> {
+  if (locationIds.length > 0) {
+    await database
+      .insertInto('stock')
+      .values(
+        locationIds.map(locationId => ({
+          businessId,
+          locationId,
+          itemId,
+          units: 0,
+        })),
+      )
+      .onDuplicateKeyUpdate({units: sql`units`})
+      .execute();
+  }
+}
+
+export async function markStockReduced(
+  {database, businessId}: BusinessScope,
+  locationId: string,
+  itemId: string,
+  reducedAt: Date,
+): Promise<void> {
+  await database
+    .updateTable('stock')
+    .set({reducedAt})
+    .where(builder => builder.and({businessId, locationId, itemId}))
+    .execute();
+}

@@ -1,11 +1,9 @@
-import {
-  availabilityQuerySchema,
-  setStockSchema,
-} from '@dueback/domain/api/catalogue';
+import {availabilityQuerySchema} from '@dueback/domain/api/catalogue';
+import {changeStockSchema} from '@dueback/domain/api/stockChanges';
 
 import {defineRoute, type Route} from '../../http/route';
 import {listAvailability} from './availabilityService';
-import {setStock} from './stockService';
+import {listLocationStock, setStock} from './stockService';
 
 export const stockRoutes: Route[] = [
   defineRoute({
@@ -16,10 +14,16 @@ export const stockRoutes: Route[] = [
     handle: ({context, query}) => listAvailability(context, query),
   }),
   defineRoute({
+    method: 'get',
+    path: '/items/:id/stock',
+    access: 'staff',
+    handle: ({context, id}) => listLocationStock(context, id),
+  }),
+  defineRoute({
     method: 'put',
     path: '/items/:id/stock',
     access: 'admin',
-    bodySchema: setStockSchema,
+    bodySchema: changeStockSchema,
     handle: ({context, id, body}) => setStock(context, id, body),
   }),
 ];

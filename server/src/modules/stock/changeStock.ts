@@ -1,0 +1,88 @@
+import {ApiError} from '@dueback/domain/api/errors';
+import type {ShortageConfirmation} from '@dueback/domain/api/stockChanges';
+import {
+  EMPTY_STOCK,
+  type ItemStock,
+} from '@dueback/domain/availability/availability';
+import {listNewlyShortOrderIds} from '@dueback/domain/availability/stockChanges';
+import {formatCount} from '@dueback/domain/text';
+
+import type {BusinessContext} from '../../context';
+import {selectOrderReferencePage} from '../planning/orderReferenceRepository';
+import {lockItemStock} from './availabilityService';
+import {lockOrCreateStockRows, markStockReduced} from './stockRepository';
+
+const MAX_NAMED_ORDER_COUNT = 10;
+
+interface StockChange extends ShortageConfirmation {
+  itemId: string;
+  locationIds: readonly string[];
+}
+
+type StockLookup = (locationId: string) => ItemStock;
+
+async function readLockedStock(
+  transaction: BusinessContext,
+  {itemId, locationIds}: StockChange,
+): Promise<StockLookup> {
+  const stockByLocation = new Map<string, ItemStock | undefined>();
+  for (const locationId of locationIds) {
+    const stockByItem = await lockItemStock(transaction, locationId, [itemId]);
+    stockByLocation.set(locationId, stockByItem.get(itemId));
+  }
+  return locationId => stockByLocation.get(locationId) ?? EMPTY_STOCK;
+}
+
+async function createShortageRefusal(
+  transaction: BusinessContext,
+  orderIds: readonly string[],
+): Promise<ApiError> {
+  const {data: orders} = await selectOrderReferencePage(transaction, orderIds, {
+    limit: MAX_NAMED_ORDER_COUNT,
+  });
+  const orderCount = new Set(orderIds).size;
+  const names = orders
+    .map(({number, customerName}) =>
+      customerName ? `#${number} (${customerName})` : `#${number}`,
+    )
+    .join(', ');
+  const omittedText =
+    orderCount > orders.length ? ` and ${orderCount - orders.length} more` : '';
+  return new ApiError(
+    'shortage_unconfirmed',
+    `This leaves ${formatCount(orderCount, 'order')} short: ${names}${omittedText}.`,
+    {orderCount, orders},
+  );
+}
+
+/**
+ * Runs `applyChange` under the locks of one item's stock rows. It throws, which
+ * rolls the change back, if an order becomes short without `confirmShortage`.
+ */
+export async function changeStock(
+  transaction: BusinessContext,
+  change: StockChange,
+  applyChange: (getStock: StockLookup, now: Date) => Promise<void>,
+): Promise<void> {
+  // Orders lock one location's rows by item id, so locking by location id cannot form a cycle.
+  const locationIds = [...change.locationIds].sort();
+  await lockOrCreateStockRows(transaction, change.itemId, locationIds);
+  const getPreviousStock = await readLockedStock(transaction, change);
+  const now = transaction.getCurrentTime();
+  await applyChange(getPreviousStock, now);
+  const getCurrentStock = await readLockedStock(transaction, change);
+
+  const shortOrderIds = locationIds.flatMap(id =>
+    listNewlyShortOrderIds(getPreviousStock(id), getCurrentStock(id), now),
+  );
+  if (shortOrderIds.length > 0 && !change.confirmShortage) {
+    throw await createShortageRefusal(transaction, shortOrderIds);
+  }
+  for (const locationId of locationIds) {
+    if (
+      getCurrentStock(locationId).units < getPreviousStock(locationId).units
+    ) {
+      await markStockReduced(transaction, locationId, change.itemId, now);
+    }
+  }
+}
