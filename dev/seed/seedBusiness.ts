@@ -52,7 +52,7 @@ export async function seedEmptyBusiness(
   return {...server, user, businessId: user.businessId};
 }
 
-async function seedStaffMember(
+export async function seedStaffMember(
   admin: StaffContext,
   {email, displayName}: Login,
   access: Pick<User, 'locationIds' | 'canDiscount'>,
