@@ -17,4 +17,9 @@ export const MAX_PASSWORD_LENGTH = 200;
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 500;
 export const MAX_JSON_BODY_BYTES = 512 * 1024;
+/** For routes that need no token. */
+export const MAX_PUBLIC_BODY_BYTES = 128 * 1024;
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+export const DEFAULT_RATE_LIMIT_PER_MINUTE = 6000;
+/** Per IP address. Each attempt can cost a password hash. */
+export const MAX_SIGN_IN_ATTEMPTS_PER_MINUTE = 600;

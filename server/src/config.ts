@@ -1,8 +1,8 @@
+import {DEFAULT_RATE_LIMIT_PER_MINUTE} from '@dueback/domain/limits';
 import {z} from 'zod';
 
 const MIN_APP_SECRET_LENGTH = 32;
 const DEFAULT_PORT = 3000;
-const DEFAULT_RATE_LIMIT_PER_MINUTE = 6000;
 
 const environmentSchema = z.object({
   DATABASE_URL: z

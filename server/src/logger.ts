@@ -1,23 +1,32 @@
 import {type DestinationStream, type Logger, pino} from 'pino';
 
+/** The codes that Node, mysql2 and nodemailer set on an error. */
+const DIAGNOSTIC_PROPERTIES = ['code', 'errno', 'syscall', 'responseCode'];
+const STACK_FRAME_PATTERN = /^at .+:\d+:\d+\)?$/;
+
 interface SerializedError {
   name: string;
-  code: unknown;
   stackFrames: string[];
+  cause?: SerializedError;
 }
 
-/** Omits `message` and every other property: drivers put SQL values, addresses and headers there. */
+/** Omits `message` and every unlisted property: drivers put SQL values, addresses and headers there. */
 function serializeError(error: unknown): SerializedError {
   if (!(error instanceof Error)) {
-    return {name: typeof error, code: undefined, stackFrames: []};
+    return {name: typeof error, stackFrames: []};
   }
   const stackLines = (error.stack ?? '').replace(error.message, '').split('\n');
   return {
     name: error.name,
-    code: 'code' in error ? error.code : undefined,
+    ...Object.fromEntries(
+      Object.entries(error).filter(([name]) =>
+        DIAGNOSTIC_PROPERTIES.includes(name),
+      ),
+    ),
     stackFrames: stackLines
       .map(line => line.trim())
-      .filter(line => line.startsWith('at ')),
+      .filter(line => STACK_FRAME_PATTERN.test(line)),
+    cause: error.cause ? serializeError(error.cause) : undefined,
   };
 }
 

@@ -35,7 +35,6 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   rate_limited: 429,
 
   internal_error: 500,
-  not_implemented: 501,
   service_unavailable: 503,
 } as const;
 

@@ -1,6 +1,7 @@
 import {ApiError, createInputError} from '../api/errors';
 import type {CheckinInput} from '../api/orderInputs';
 import {sumBy} from '../collections';
+import {MAX_AMOUNT} from '../limits';
 import {formatMoney} from '../money/currency';
 import {calculateTax} from '../pricing/totals';
 import {calculateUnitPrice} from '../pricing/unitPrice';
@@ -158,7 +159,7 @@ function calculateProposedLateFee(
     returnedAt,
     context.location,
   );
-  return sumBy(
+  const lateFee = sumBy(
     input.lines.filter(line => line.condition !== 'missing'),
     line =>
       line.qty *
@@ -167,6 +168,7 @@ function calculateProposedLateFee(
         lateDuration,
       ),
   );
+  return Math.min(lateFee, MAX_AMOUNT);
 }
 
 function chargeCheckinFees(

@@ -1,17 +1,19 @@
 import {ApiError} from '@dueback/domain/api/errors';
+import {
+  MAX_JSON_BODY_BYTES,
+  MAX_PUBLIC_BODY_BYTES,
+} from '@dueback/domain/limits';
 import express, {type Express, type Request, type Response} from 'express';
 import helmet from 'helmet';
-import {RateLimiterMemory} from 'rate-limiter-flexible';
 
 import type {ServerContext} from '../context';
 import {authorizeRequest} from './authorization';
 import {createErrorHandler} from './errorHandler';
 import {FileDownload, sendFileDownload} from './fileDownload';
 import {readIdempotentRequest} from './idempotentRequest';
+import {createRequestLimiters} from './rateLimit';
 import {readJsonBody, readMultipartBody} from './requestBody';
 import type {Access, ContextByAccess, Route} from './route';
-
-const RATE_LIMIT_WINDOW_SECONDS = 60;
 
 async function sendResult(response: Response, result: unknown): Promise<void> {
   if (response.headersSent) {
@@ -32,10 +34,12 @@ async function runRoute(
   request: Request,
   response: Response,
 ): Promise<void> {
+  const maxBodyBytes =
+    route.access === 'public' ? MAX_PUBLIC_BODY_BYTES : MAX_JSON_BODY_BYTES;
   try {
     await (route.acceptsFile
       ? readMultipartBody(request, response)
-      : readJsonBody(request, response));
+      : readJsonBody(request, response, maxBodyBytes));
     const context = {
       ...caller,
       idempotentRequest: readIdempotentRequest(route, request),
@@ -54,10 +58,9 @@ export function createApp(
   server: ServerContext,
   routes: readonly Route[],
 ): Express {
-  const requestLimiter = new RateLimiterMemory({
-    points: server.config.rateLimitPerMinute,
-    duration: RATE_LIMIT_WINDOW_SECONDS,
-  });
+  const requestLimiters = createRequestLimiters(
+    server.config.rateLimitPerMinute,
+  );
   const app = express();
   app.set('etag', false);
   app.set('trust proxy', ['loopback', 'uniquelocal']);
@@ -69,10 +72,13 @@ export function createApp(
       // Authorization comes first, so that no body is buffered for an unknown caller.
       const caller = await authorizeRequest(
         server,
-        requestLimiter,
-        route.access,
+        requestLimiters,
+        route,
         request,
       );
+      if ('businessId' in caller) {
+        response.locals.businessId = caller.businessId;
+      }
       await runRoute(route, caller, request, response);
     });
   }

@@ -6,7 +6,7 @@ import {
 import type {ErrorRequestHandler} from 'express';
 import type {Logger} from 'pino';
 
-import {isDatabaseError} from '../database/errors';
+import {isDatabaseError, isTransientDatabaseError} from '../database/errors';
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
@@ -21,8 +21,7 @@ function convertToApiError(error: unknown): ApiError {
       'Something that this refers to was just deleted. Try again.',
     );
   }
-  // mysql2 marks a refused or lost connection as fatal.
-  if (error instanceof Error && 'fatal' in error) {
+  if (isTransientDatabaseError(error)) {
     return new ApiError(
       'service_unavailable',
       'The server is unavailable. Try again in a moment.',
@@ -39,9 +38,15 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     const {code, message, details} = convertToApiError(error);
     const status = HTTP_STATUS_BY_ERROR_CODE[code];
     if (status >= 500) {
-      // The route pattern, unlike the URL, contains no search text.
       logger.error(
-        {error, method: request.method, route: request.route?.path},
+        {
+          error,
+          status,
+          method: request.method,
+          // The route pattern, unlike the URL, contains no search text.
+          route: request.route?.path,
+          businessId: response.locals.businessId,
+        },
         'Request failed',
       );
     }

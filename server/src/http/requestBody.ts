@@ -1,17 +1,12 @@
 import {promisify} from 'node:util';
 
 import {ApiError, createInputError} from '@dueback/domain/api/errors';
-import {MAX_JSON_BODY_BYTES, MAX_UPLOAD_BYTES} from '@dueback/domain/limits';
+import {MAX_UPLOAD_BYTES} from '@dueback/domain/limits';
 import express, {type Request, type Response} from 'express';
 import multer from 'multer';
 
 const BYTES_PER_KB = 1024;
 const MAX_MULTIPART_FIELD_COUNT = 10;
-
-// Any content type is read as JSON, so that a missing header cannot make a body be ignored.
-const runJsonParser = promisify(
-  express.json({limit: MAX_JSON_BODY_BYTES, type: () => true}),
-);
 
 const runMultipartParser = promisify(
   multer({
@@ -26,14 +21,17 @@ const runMultipartParser = promisify(
 export async function readJsonBody(
   request: Request,
   response: Response,
+  maxBytes: number,
 ): Promise<void> {
+  // Any content type is read as JSON, so that a missing header cannot make a body be ignored.
+  const parser = express.json({limit: maxBytes, type: () => true});
   try {
-    await runJsonParser(request, response);
+    await promisify(parser)(request, response);
   } catch (error) {
     throw error instanceof Error && error.name === 'PayloadTooLargeError'
       ? new ApiError(
           'payload_too_large',
-          `The request is larger than ${MAX_JSON_BODY_BYTES / BYTES_PER_KB} KB.`,
+          `The request is larger than ${maxBytes / BYTES_PER_KB} KB.`,
         )
       : createInputError('body', 'body: Send a valid JSON object');
   }

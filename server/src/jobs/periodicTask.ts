@@ -24,6 +24,9 @@ export function startPeriodicTask(
   async function runTask(): Promise<void> {
     try {
       await task.run(controller.signal);
+      if (isFailing) {
+        logger.info({task: task.name}, 'Periodic task recovered');
+      }
       isFailing = false;
     } catch (error) {
       if (!isFailing) {

@@ -1,4 +1,3 @@
-import {DAY_MS} from '@dueback/domain/time/constants';
 import {createTransport} from 'nodemailer';
 
 import type {BusinessContext} from '../context';
@@ -6,7 +5,6 @@ import {enqueueJob, type Job} from '../jobs/jobRepository';
 import {decryptText, encryptText} from '../secrets';
 
 export const MAIL_JOB_TYPE = 'send_mail';
-const MAX_DELIVERY_AGE_MS = 3 * DAY_MS;
 
 export interface Mail {
   to: string;
@@ -31,16 +29,6 @@ export async function deliverMail(
   context: BusinessContext,
   job: Job,
 ): Promise<void> {
-  if (
-    context.getCurrentTime().getTime() - job.createdAt.getTime() >
-    MAX_DELIVERY_AGE_MS
-  ) {
-    context.logger.error(
-      {jobId: job.id, attemptCount: job.attemptCount},
-      'Undeliverable mail discarded',
-    );
-    return;
-  }
   const mail: Mail = JSON.parse(
     await decryptText(context.keys, String(job.payload)),
   );

@@ -1,7 +1,8 @@
+import {MAX_SIGN_IN_ATTEMPTS_PER_MINUTE} from '@dueback/domain/limits';
 import type {Pool} from 'mysql2';
 import {RateLimiterMySQL} from 'rate-limiter-flexible';
 
-import {consumeRateLimit} from '../../http/rateLimit';
+import {consumeRateLimit, createMinuteLimiter} from '../../http/rateLimit';
 import {hashText} from '../../secrets';
 
 const WINDOW_SECONDS = 15 * 60;
@@ -15,8 +16,8 @@ export interface Attempt {
 }
 
 /**
- * Throttles guesses of a secret across instances. No limit applies to an
- * address alone, so tablets behind one router do not lock each other out.
+ * Throttles guesses of a secret across instances, and bounds the password
+ * hashing that one address can cause on this instance.
  */
 export interface AttemptLimiter {
   /** Throws `rate_limited` when there have been too many attempts. */
@@ -50,10 +51,14 @@ export function createAttemptLimiter(
     keyPrefix: 'subject',
     points: MAX_ATTEMPTS_PER_SUBJECT,
   });
+  const hashingLimiter = createMinuteLimiter(MAX_SIGN_IN_ATTEMPTS_PER_MINUTE);
+
   return {
     async consumeAttempt(attempt) {
       await consumeRateLimit(addressLimiter, getAddressKey(attempt));
       await consumeRateLimit(subjectLimiter, hashText(attempt.subject));
+      // Counted last, so that a throttled tablet does not lock out the others at its address.
+      await consumeRateLimit(hashingLimiter, String(attempt.ipAddress));
     },
     async resetAttempts(attempt) {
       await addressLimiter.delete(getAddressKey(attempt));
