@@ -1,4 +1,4 @@
-import type {CategoryIcon} from '@dueback/domain/api/catalogue';
+import type {CategoryIcon, Item} from '@dueback/domain/api/catalogue';
 import type {CreateCustomerInput} from '@dueback/domain/api/customers';
 import {
   type CreateLocationInput,
@@ -6,6 +6,11 @@ import {
 } from '@dueback/domain/api/locations';
 import type {PriceTier} from '@dueback/domain/pricing/unitPrice';
 import {foldText} from '@dueback/domain/text';
+import {
+  addDaysToBusinessDate,
+  getBusinessDate,
+  getBusinessDateStart,
+} from '@dueback/domain/time/zones';
 
 export interface SampleCategory {
   name: string;
@@ -23,6 +28,17 @@ export interface SampleCategory {
 
 export const SAMPLE_MERCHANT_ACCOUNT_ID = 'TidewaterPOS';
 export const SAMPLE_BUSINESS_NAME = 'Tidewater Rentals';
+const SAMPLE_TIMEZONE = 'America/New_York';
+
+export const SAMPLE_CODES = {
+  percentCoupon: 'WELCOME10',
+  fixedCoupon: 'LOCAL5',
+  expiredCoupon: 'FLASH20',
+  singleUseCoupon: 'SAVE10',
+  hotelAffiliate: 'HARBORVIEW',
+  blogAffiliate: 'TRAILTIDE',
+};
+export const COUPON_EXPIRY_DAY_OFFSET = -30;
 
 export const SAMPLE_LOCATIONS: CreateLocationInput[] = [
   {
@@ -44,7 +60,7 @@ export const SAMPLE_LOCATIONS: CreateLocationInput[] = [
     readerId: 'READER-SUMMIT',
   },
 ].map(location =>
-  createLocationSchema.parse({...location, timezone: 'America/New_York'}),
+  createLocationSchema.parse({...location, timezone: SAMPLE_TIMEZONE}),
 );
 
 export const SAMPLE_CATEGORIES: SampleCategory[] = [
@@ -163,6 +179,15 @@ const LAST_NAMES = [
   'Kowalski',
 ];
 
+const CUSTOMER_NOTES = [
+  'Rides a medium frame. Brings her own pedals.',
+  'Leads a scout group. Ask about group dates for next season.',
+  'Prefers a text message to a call.',
+  'Returned late twice. Confirm the due time at pickup.',
+  'Ski boot size 8, intermediate.',
+  'Photographer. Needs an itemized receipt by e-mail.',
+];
+
 /** The two name lists have coprime lengths, so every combination is distinct. */
 export const SAMPLE_CUSTOMERS: CreateCustomerInput[] = Array.from(
   {length: 60},
@@ -172,7 +197,7 @@ export const SAMPLE_CUSTOMERS: CreateCustomerInput[] = Array.from(
       name,
       email: `${foldText(name).replace('’', '').replace(' ', '.')}@example.com`,
       phone: `(212) 555-01${String(index).padStart(2, '0')}`,
-      notes: null,
+      notes: CUSTOMER_NOTES[index] ?? null,
     };
   },
 );
@@ -187,4 +212,24 @@ export function buildSamplePriceTiers(
     {locationId: null, unit: 'week', amount: dayPrice * 5},
   ];
   return tiers.filter(tier => category.hasHourlyRate || tier.unit !== 'hour');
+}
+
+/** The first location has `units`, and each later one has a quarter fewer. */
+export function buildSampleStock(
+  locations: {id: string}[],
+  units: number,
+): Item['stock'] {
+  return locations.map((location, index) => ({
+    locationId: location.id,
+    units: Math.ceil(units * (1 - index / 4)),
+  }));
+}
+
+/** Returns midnight at the sample locations, `dayOffset` days after the business date of `now`. */
+export function getSampleDayStart(now: Date, dayOffset: number): Date {
+  const today = getBusinessDate(now, SAMPLE_TIMEZONE);
+  return getBusinessDateStart(
+    addDaysToBusinessDate(today, dayOffset),
+    SAMPLE_TIMEZONE,
+  );
 }

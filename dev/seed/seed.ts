@@ -2,52 +2,87 @@ import {subDays} from 'date-fns';
 import type {Logger} from 'pino';
 
 import type {ServerConfig} from '../../server/src/config';
-import {createServerContext} from '../../server/src/context';
+import {
+  createServerContext,
+  type ServerContext,
+} from '../../server/src/context';
 import {createRandom} from '../random';
+import {planFixedRentals} from './fixedRentalPlans';
 import {TEST_LOGINS} from './logins';
-import {HISTORY_DAY_COUNT, planRentals} from './rentalPlans';
-import {seedEmptyBusiness, seedSampleBusiness} from './seedBusiness';
+import {runOuterTransaction} from './outerTransaction';
+import {HISTORY_DAY_COUNT, planRandomRentals} from './rentalPlans';
+import {
+  seedEmptyBusiness,
+  seedInvitation,
+  seedSampleBusiness,
+} from './seedBusiness';
+import {scheduleCashCounts} from './seedCashCounts';
+import {seedPromotions} from './seedPromotions';
 import {scheduleRental} from './seedRental';
+import {scheduleStockChanges} from './seedStockChanges';
 import {createSimulatedClock} from './simulatedClock';
 
 const RANDOM_SEED = 1;
+const FIRST_EXTERNAL_REF_NUMBER = 20401;
 
-/** Writes the sample data through the server's services. A database that has a business is left alone. */
+async function writeSampleData(
+  context: ServerContext,
+  now: Date,
+): Promise<void> {
+  const clock = createSimulatedClock(subDays(now, 2 * HISTORY_DAY_COUNT));
+  const server = {...context, getCurrentTime: clock.getCurrentTime};
+  await seedEmptyBusiness(
+    server,
+    'Northside Tool Hire',
+    TEST_LOGINS.emptyBusinessAdmin,
+  );
+  let externalRefNumber = FIRST_EXTERNAL_REF_NUMBER;
+  const seed = {
+    ...(await seedSampleBusiness(server)),
+    clock,
+    random: createRandom(RANDOM_SEED),
+    createExternalRef: (): string => `WEB-${externalRefNumber++}`,
+  };
+  await seedPromotions(seed.admin, now);
+  for (const [index, location] of seed.locations.entries()) {
+    const isMainLocation = index === 0;
+    const plans = [
+      ...planFixedRentals(isMainLocation, now),
+      ...planRandomRentals(seed.random, isMainLocation, now),
+    ];
+    plans.forEach(plan => scheduleRental(seed, location, plan));
+    scheduleCashCounts(seed, location, now);
+  }
+  scheduleStockChanges(seed, now);
+  await clock.runTasksUntil(now);
+  await seedInvitation(seed);
+}
+
+/**
+ * Writes sample data that ends at `now` through the server's services, in one
+ * transaction. A database that has a business is not changed.
+ */
 export async function seedEmptyDatabase(
   config: ServerConfig,
   logger: Logger,
+  now = new Date(),
 ): Promise<void> {
-  const now = new Date();
-  const clock = createSimulatedClock(subDays(now, 2 * HISTORY_DAY_COUNT));
   const server = await createServerContext({
     config,
     logger,
-    getCurrentTime: clock.getCurrentTime,
+    getCurrentTime: () => now,
   });
   try {
-    if (
-      await server.database
-        .selectFrom('businesses')
-        .select('id')
-        .executeTakeFirst()
-    ) {
-      return;
+    const business = await server.database
+      .selectFrom('businesses')
+      .select('id')
+      .executeTakeFirst();
+    if (!business) {
+      console.log('Creating sample data…');
+      await runOuterTransaction(server.database, database =>
+        writeSampleData({...server, database}, now),
+      );
     }
-    console.log('Creating sample data…');
-    await seedEmptyBusiness(
-      server,
-      'Northside Tool Hire',
-      TEST_LOGINS.emptyBusinessAdmin,
-    );
-    const seed = {
-      ...(await seedSampleBusiness(server)),
-      clock,
-      random: createRandom(RANDOM_SEED),
-    };
-    planRentals(seed.random, seed.locations, now).forEach(plan =>
-      scheduleRental(seed, plan),
-    );
-    await clock.runTasksUntil(now);
   } finally {
     await server.database.destroy();
   }

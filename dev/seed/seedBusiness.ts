@@ -2,10 +2,13 @@ import {createItemSchema, type Item} from '@dueback/domain/api/catalogue';
 import type {Customer} from '@dueback/domain/api/customers';
 import type {Location} from '@dueback/domain/api/locations';
 import type {User} from '@dueback/domain/api/users';
+import type {PriceTier} from '@dueback/domain/pricing/unitPrice';
 import {hash} from '@node-rs/argon2';
 
 import type {ServerContext, StaffContext} from '../../server/src/context';
 import {createId} from '../../server/src/database/ids';
+import {createApiKey} from '../../server/src/modules/apiKeys/apiKeyService';
+import {createInvitation} from '../../server/src/modules/invitations/invitationService';
 import {createBusiness} from '../../server/src/modules/businesses/businessService';
 import {createCategory} from '../../server/src/modules/categories/categoryService';
 import {createCustomer} from '../../server/src/modules/customers/customerService';
@@ -21,12 +24,16 @@ import {SETUP_CODE} from '../serverEnvironment';
 import {TEST_LOGINS, TEST_PASSWORD} from './logins';
 import {
   buildSamplePriceTiers,
+  buildSampleStock,
+  type SampleCategory,
   SAMPLE_BUSINESS_NAME,
   SAMPLE_CATEGORIES,
   SAMPLE_CUSTOMERS,
   SAMPLE_LOCATIONS,
   SAMPLE_MERCHANT_ACCOUNT_ID,
 } from './sampleData';
+
+const OVERRIDE_SURCHARGE = 500;
 
 type Login = Pick<User, 'email' | 'displayName'>;
 
@@ -36,6 +43,7 @@ export interface SeededBusiness {
   locations: Location[];
   items: Item[];
   customers: Customer[];
+  apiKey: string;
 }
 
 export async function seedEmptyBusiness(
@@ -69,7 +77,21 @@ export async function seedStaffMember(
   return {...admin, user};
 }
 
-/** The first location has the listed units, and each later one has a quarter fewer. */
+/** The last location charges more per day for one category. */
+function buildPriceOverrides(
+  category: SampleCategory,
+  dayPrice: number,
+  locations: Location[],
+): PriceTier[] {
+  const overriddenLocations =
+    category.name === 'Winter' ? locations.slice(-1) : [];
+  return overriddenLocations.map(({id}) => ({
+    locationId: id,
+    unit: 'day',
+    amount: dayPrice + OVERRIDE_SURCHARGE,
+  }));
+}
+
 async function seedCatalogue(
   admin: StaffContext,
   locations: Location[],
@@ -90,14 +112,12 @@ async function seedCatalogue(
         bufferMinutes: sample.bufferMinutes,
       };
       const {id} = await createItem(admin, createItemSchema.parse(input));
-      const stock = locations.map((location, index) => ({
-        locationId: location.id,
-        units: Math.ceil(units * (1 - index / 4)),
-      }));
-      await setStock(admin, id, {stock});
-      items.push(
-        await setPriceTiers(admin, id, buildSamplePriceTiers(sample, dayPrice)),
-      );
+      await setStock(admin, id, {stock: buildSampleStock(locations, units)});
+      const priceTiers = [
+        ...buildSamplePriceTiers(sample, dayPrice),
+        ...buildPriceOverrides(sample, dayPrice, locations),
+      ];
+      items.push(await setPriceTiers(admin, id, priceTiers));
     }
   }
   return items;
@@ -115,9 +135,15 @@ export async function seedSampleBusiness(
     type: 'standalone',
     merchantAccountId: SAMPLE_MERCHANT_ACCOUNT_ID,
   });
-  const locations = await Promise.all(
-    SAMPLE_LOCATIONS.map(location => createLocation(admin, location)),
-  );
+  const locations: Location[] = [];
+  for (const location of SAMPLE_LOCATIONS) {
+    locations.push(await createLocation(admin, location));
+  }
+  const customers: Customer[] = [];
+  for (const customer of SAMPLE_CUSTOMERS) {
+    customers.push(await createCustomer(admin, customer));
+  }
+  const {key: apiKey} = await createApiKey(admin, {name: 'Web shop'});
   const locationIds = locations.map(location => location.id);
   return {
     admin,
@@ -133,8 +159,20 @@ export async function seedSampleBusiness(
       }),
     ],
     items: await seedCatalogue(admin, locations),
-    customers: await Promise.all(
-      SAMPLE_CUSTOMERS.map(customer => createCustomer(admin, customer)),
-    ),
+    customers,
+    apiKey,
   };
+}
+
+export async function seedInvitation({
+  admin,
+  locations,
+}: SeededBusiness): Promise<void> {
+  await createInvitation(admin, {
+    email: 'lena@dueback.example',
+    role: 'staff',
+    locationIds: locations.slice(-1).map(location => location.id),
+    canDiscount: false,
+    canRefund: true,
+  });
 }
