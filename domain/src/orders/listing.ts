@@ -1,3 +1,4 @@
+import type {OrderStatusFilter} from '../api/orders';
 import type {OrderBalance} from './balance';
 import {findPendingPaymentTender, isOverdue} from './status';
 import type {OrderRecord, OrderStatus} from './types';
@@ -21,6 +22,13 @@ const TAB_BY_STATUS: Record<OrderStatus, Exclude<OrderTab, 'overdue'>> = {
   returned: 'completed',
   cancelled: 'cancelled',
 };
+
+const ASCENDING_FILTERS: (OrderStatusFilter | undefined)[] = [
+  'upcoming',
+  'out',
+  'overdue',
+  'returnable',
+];
 
 /** Every listed order is in exactly one tab. */
 export function getOrderTab(
@@ -59,4 +67,11 @@ export function getListInstant(order: OrderRecord): string {
   return (
     order.closedAt ?? (order.status === 'out' ? order.endAt : order.startAt)
   );
+}
+
+/** A list of open orders shows the next event first; any other shows the latest order first. */
+export function getListDirection(
+  statusFilter: OrderStatusFilter | undefined,
+): 'asc' | 'desc' {
+  return ASCENDING_FILTERS.includes(statusFilter) ? 'asc' : 'desc';
 }

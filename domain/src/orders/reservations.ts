@@ -54,6 +54,14 @@ export function deriveBufferReservations(order: OrderRecord): Reservation[] {
     }));
 }
 
+/** Returns every reservation that belongs to `order`. Downtime belongs to no order. */
+export function deriveOrderReservations(order: OrderRecord): Reservation[] {
+  return [
+    ...deriveRentalReservations(order),
+    ...deriveBufferReservations(order),
+  ];
+}
+
 /** Returns the damaged and missing returns that `current` has and `previous` lacks. */
 export function listNewDowntimeReturns(
   previous: OrderRecord | null,

@@ -3,6 +3,14 @@ import {ApiError} from '@dueback/domain/api/errors';
 import type {BusinessContext} from '../context';
 import {isDatabaseError} from './errors';
 
+export function createKeyReusedError(): ApiError {
+  return new ApiError(
+    'idempotency_key_reused',
+    'Idempotency-Key was already used for a different request.',
+    {field: 'Idempotency-Key'},
+  );
+}
+
 /**
  * Stores the request's idempotency key, if it has one, so that the key commits
  * with its effect on `resourceId`. Call it first in the transaction: a
@@ -43,13 +51,7 @@ export async function claimIdempotencyKey(
     .where('idempotencyKey', '=', idempotencyKey)
     .executeTakeFirstOrThrow();
   if (firstRequest.requestHash !== requestHash) {
-    throw new ApiError(
-      'idempotency_key_reused',
-      'Idempotency-Key was already used for a different request.',
-      {
-        field: 'Idempotency-Key',
-      },
-    );
+    throw createKeyReusedError();
   }
   return firstRequest.resourceId;
 }

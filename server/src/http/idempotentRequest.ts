@@ -10,7 +10,7 @@ const HEADER_NAME = 'Idempotency-Key';
 const KEY_PATTERN = /^[ -~]{1,200}$/;
 
 export function readIdempotentRequest(
-  route: Route,
+  route: Pick<Route, 'access' | 'bodySchema' | 'requiresIdempotencyKey'>,
   request: Request,
 ): IdempotentRequest | undefined {
   // A storefront's repeats are identified by `externalRef`, and must not occupy staff keys.

@@ -1,11 +1,9 @@
 import {isDeepStrictEqual} from 'node:util';
 
-import type {Reservation} from '@dueback/domain/availability/availability';
 import {getCouponUse} from '@dueback/domain/orders/confirmation';
 import type {OrderContext} from '@dueback/domain/orders/context';
 import {
-  deriveBufferReservations,
-  deriveRentalReservations,
+  deriveOrderReservations,
   listNewDowntimeReturns,
 } from '@dueback/domain/orders/reservations';
 import {
@@ -13,6 +11,10 @@ import {
   listStockDemands,
 } from '@dueback/domain/orders/stockCheck';
 import type {OrderRecord} from '@dueback/domain/orders/types';
+import {
+  formatOrderNumber,
+  incrementVersion,
+} from '@dueback/domain/orders/versioning';
 import {assertCouponRedeemable} from '@dueback/domain/pricing/promotions';
 
 import type {BusinessContext} from '../../context';
@@ -31,8 +33,6 @@ import {
 } from '../stock/reservationRepository';
 import {buildJournalRows, insertJournalRows} from './ledgerRepository';
 import {writeOrder} from './orderRepository';
-
-const ORDER_NUMBER_OFFSET = 1000;
 
 export interface OrderChange {
   /** The locked, stored order; null for a new one. */
@@ -78,7 +78,8 @@ async function updateCouponUse(
   const {previous, current, orderContext} = change;
   const previousUse = getCouponUse(previous);
   const currentUse = getCouponUse(current);
-  if (!current.terms.coupon || previousUse === currentUse) {
+  // A new order always locks its coupon here. Its foreign key would do so after the order counter.
+  if (!current.terms.coupon || (previous && previousUse === currentUse)) {
     return;
   }
   const coupon = await lockCoupon(transaction, current.terms.coupon.id);
@@ -94,18 +95,14 @@ async function updateCouponUse(
   });
 }
 
-function deriveReservations(order: OrderRecord | null): Reservation[] {
-  return order
-    ? [...deriveRentalReservations(order), ...deriveBufferReservations(order)]
-    : [];
-}
-
 async function updateReservations(
   transaction: BusinessContext,
   {previous, current}: OrderChange,
 ): Promise<void> {
-  const previousReservations = deriveReservations(previous);
-  const currentReservations = deriveReservations(current);
+  const previousReservations = previous
+    ? deriveOrderReservations(previous)
+    : [];
+  const currentReservations = deriveOrderReservations(current);
   if (!isDeepStrictEqual(previousReservations, currentReservations)) {
     if (previousReservations.length > 0) {
       await deleteOrderReservations(transaction, current.id);
@@ -149,16 +146,10 @@ export async function saveOrder(
   await updateReaderQueue(transaction, previous, current);
   await checkStock(transaction, change);
   await updateCouponUse(transaction, change);
-  const savedOrder: OrderRecord = {
-    ...current,
-    number:
-      previous?.number ??
-      String(
-        ORDER_NUMBER_OFFSET + (await incrementCounter(transaction, 'orders')),
-      ),
-    version: current.version + 1,
-    updatedAt: orderContext.now.toISOString(),
-  };
+  const number =
+    previous?.number ??
+    formatOrderNumber(await incrementCounter(transaction, 'orders'));
+  const savedOrder = incrementVersion({...current, number}, orderContext.now);
   await writeOrder(transaction, previous, savedOrder);
   await updateReservations(transaction, change);
   await insertJournalRows(
