@@ -1,3 +1,5 @@
+import type {User} from '@dueback/domain/api/users';
+
 export const TEST_PASSWORD = 'dueback-dev';
 
 export const TEST_LOGINS = {
@@ -22,3 +24,22 @@ export const TEST_LOGINS = {
     description: 'Admin of an empty business',
   },
 };
+
+export type Login = Pick<User, 'email' | 'displayName'>;
+export type StaffAccess = Pick<User, 'locationIds' | 'canDiscount'>;
+
+export function listSampleStaff(
+  locations: {id: string}[],
+): {login: Login; access: StaffAccess}[] {
+  const locationIds = locations.map(({id}) => id);
+  return [
+    {
+      login: TEST_LOGINS.singleLocationStaff,
+      access: {locationIds: locationIds.slice(0, 1), canDiscount: false},
+    },
+    {
+      login: TEST_LOGINS.twoLocationStaff,
+      access: {locationIds: locationIds.slice(0, 2), canDiscount: true},
+    },
+  ];
+}

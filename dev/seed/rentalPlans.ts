@@ -136,8 +136,8 @@ export function planRandomRentals(
   return listDayOffsets(-HISTORY_DAY_COUNT, BOOKING_HORIZON_DAY_COUNT).flatMap(
     dayOffset => {
       const orderCount = isMainLocation
-        ? random.pickInteger(2, 4)
-        : random.pickInteger(0, 2);
+        ? random.pickInteger(1, 3)
+        : random.pickInteger(0, 1);
       return Array.from({length: orderCount}, () =>
         planRandomRental(random, dayOffset, now),
       );

@@ -8,10 +8,10 @@ import {hash} from '@node-rs/argon2';
 import type {ServerContext, StaffContext} from '../../server/src/context';
 import {createId} from '../../server/src/database/ids';
 import {createApiKey} from '../../server/src/modules/apiKeys/apiKeyService';
-import {createInvitation} from '../../server/src/modules/invitations/invitationService';
 import {createBusiness} from '../../server/src/modules/businesses/businessService';
 import {createCategory} from '../../server/src/modules/categories/categoryService';
 import {createCustomer} from '../../server/src/modules/customers/customerService';
+import {createInvitation} from '../../server/src/modules/invitations/invitationService';
 import {
   createItem,
   setPriceTiers,
@@ -21,7 +21,13 @@ import {connectMerchantAccount} from '../../server/src/modules/merchantAccount/m
 import {setStock} from '../../server/src/modules/stock/stockService';
 import {insertUser} from '../../server/src/modules/users/userRepository';
 import {SETUP_CODE} from '../serverEnvironment';
-import {TEST_LOGINS, TEST_PASSWORD} from './logins';
+import {
+  listSampleStaff,
+  type Login,
+  type StaffAccess,
+  TEST_LOGINS,
+  TEST_PASSWORD,
+} from './logins';
 import {
   buildSamplePriceTiers,
   buildSampleStock,
@@ -34,8 +40,6 @@ import {
 } from './sampleData';
 
 const OVERRIDE_SURCHARGE = 500;
-
-type Login = Pick<User, 'email' | 'displayName'>;
 
 export interface SeededBusiness {
   admin: StaffContext;
@@ -63,7 +67,7 @@ export async function seedEmptyBusiness(
 export async function seedStaffMember(
   admin: StaffContext,
   {email, displayName}: Login,
-  access: Pick<User, 'locationIds' | 'canDiscount'>,
+  access: StaffAccess,
 ): Promise<StaffContext> {
   const user: User = {
     ...admin.user,
@@ -144,20 +148,14 @@ export async function seedSampleBusiness(
     customers.push(await createCustomer(admin, customer));
   }
   const {key: apiKey} = await createApiKey(admin, {name: 'Web shop'});
-  const locationIds = locations.map(location => location.id);
+  const staff: StaffContext[] = [];
+  for (const {login, access} of listSampleStaff(locations)) {
+    staff.push(await seedStaffMember(admin, login, access));
+  }
   return {
     admin,
     locations,
-    staff: [
-      await seedStaffMember(admin, TEST_LOGINS.singleLocationStaff, {
-        locationIds: locationIds.slice(0, 1),
-        canDiscount: false,
-      }),
-      await seedStaffMember(admin, TEST_LOGINS.twoLocationStaff, {
-        locationIds: locationIds.slice(0, 2),
-        canDiscount: true,
-      }),
-    ],
+    staff,
     items: await seedCatalogue(admin, locations),
     customers,
     apiKey,
