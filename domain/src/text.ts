@@ -10,3 +10,8 @@ export function foldText(text: string): string {
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '');
 }
+
+/** Counts code points, as a VARCHAR column does. */
+export function truncateText(text: string, maxLength: number): string {
+  return [...text].slice(0, maxLength).join('');
+}

@@ -1,6 +1,6 @@
 /** A customer matches a search when each search prefix starts one of the customer's terms. */
 import type {CustomerContact} from '../api/customers';
-import {foldText} from '../text';
+import {foldText, truncateText} from '../text';
 
 const MAX_TERM_LENGTH = 32;
 const SORT_KEY_LENGTH = 16;
@@ -13,10 +13,6 @@ interface SearchTerm {
   term: string;
   /** All of the customer's tokens, each after a space, so that one row decides a search of several words. Empty for a phone term. */
   searchText: string;
-}
-
-function truncateText(text: string, maxLength: number): string {
-  return [...text].slice(0, maxLength).join('');
 }
 
 function splitWords(text: string): string[] {

@@ -1,4 +1,5 @@
 /** Reads fields of a message by dotted path. A missing or mistyped field is absent, never an error. */
+import {truncateText} from '@dueback/domain/text';
 
 export function readField(value: unknown, path: string): unknown {
   return path
@@ -12,11 +13,6 @@ export function readField(value: unknown, path: string): unknown {
 export function readList(value: unknown, path: string): unknown[] {
   const field = readField(value, path);
   return Array.isArray(field) ? field : [];
-}
-
-/** Counts code points, as a VARCHAR column does. */
-export function truncateText(text: string, maxLength: number): string {
-  return [...text].slice(0, maxLength).join('');
 }
 
 export function readText(

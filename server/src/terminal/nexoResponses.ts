@@ -8,8 +8,9 @@ import {
 import {convertToMinorUnits} from '@dueback/domain/money/currency';
 import type {ReaderOutcome} from '@dueback/domain/orders/readerOutcome';
 import type {TenderApproval} from '@dueback/domain/orders/settlement';
+import {truncateText} from '@dueback/domain/text';
 
-import {readField, readList, readText, truncateText} from './jsonFields';
+import {readField, readList, readText} from './jsonFields';
 import type {TerminalTransaction, TransactionStatus} from './paymentTerminal';
 
 export const MAX_PROVIDER_REF_LENGTH = 200;

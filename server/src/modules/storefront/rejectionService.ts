@@ -5,6 +5,7 @@ import type {
 } from '@dueback/domain/api/storefront';
 import {externalRefSchema} from '@dueback/domain/api/storefrontInputs';
 import {MAX_REASON_LENGTH} from '@dueback/domain/limits';
+import {truncateText} from '@dueback/domain/text';
 
 import type {BusinessContext, BusinessScope} from '../../context';
 import type {Refusal} from '../../http/route';
@@ -27,7 +28,7 @@ export async function recordRejection(
   await upsertRejection(context, {
     requestType,
     externalRef: externalRef.data ?? '',
-    reason: error.message.slice(0, MAX_REASON_LENGTH),
+    reason: truncateText(error.message, MAX_REASON_LENGTH),
     isPaid: requestType === 'payment' || Boolean(request.body?.payment),
     rejectedAt: context.getCurrentTime().toISOString(),
   });
