@@ -77,6 +77,11 @@ export const createCouponSchema = z
   })
   .superRefine(checkDiscountValue);
 
+/** The body of `POST /coupons`. `usedCount` carries over the uses of a code from another system. */
+export const newCouponSchema = createCouponSchema.safeExtend({
+  usedCount: createCountSchema(MAX_COUPON_USE_COUNT).optional(),
+});
+
 export const updateCouponSchema = z.strictObject(couponFields).partial();
 
 const affiliateFields = {
@@ -101,6 +106,7 @@ export const promotionListQuerySchema = pageQuerySchema.extend({
 export type CreateDiscountInput = z.output<typeof createDiscountSchema>;
 export type UpdateDiscountInput = z.output<typeof updateDiscountSchema>;
 export type CreateCouponInput = z.output<typeof createCouponSchema>;
+export type NewCouponInput = z.output<typeof newCouponSchema>;
 export type UpdateCouponInput = z.output<typeof updateCouponSchema>;
 export type CreateAffiliateInput = z.output<typeof createAffiliateSchema>;
 export type UpdateAffiliateInput = z.output<typeof updateAffiliateSchema>;

@@ -1,6 +1,6 @@
 import type {Page} from '@dueback/domain/api/pagination';
 import {
-  type CreateCouponInput,
+  type NewCouponInput,
   createCouponSchema,
   type Coupon,
   type PromotionListQuery,
@@ -31,13 +31,13 @@ export async function listCoupons(
 
 export async function createCoupon(
   scope: BusinessScope,
-  input: CreateCouponInput,
+  input: NewCouponInput,
 ): Promise<Coupon> {
   const coupon = {
     id: createId(),
     businessId: scope.businessId,
     ...input,
-    usedCount: 0,
+    usedCount: input.usedCount ?? 0,
     pendingCount: 0,
   };
   await insertCoupon(scope, coupon);

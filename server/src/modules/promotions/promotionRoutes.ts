@@ -1,7 +1,7 @@
 import {
   createAffiliateSchema,
-  createCouponSchema,
   createDiscountSchema,
+  newCouponSchema,
   promotionListQuerySchema,
   updateAffiliateSchema,
   updateCouponSchema,
@@ -68,7 +68,7 @@ export const promotionRoutes: Route[] = [
     method: 'post',
     path: '/coupons',
     access: 'admin',
-    bodySchema: createCouponSchema,
+    bodySchema: newCouponSchema,
     successStatus: 201,
     handle: ({context, body}) => createCoupon(context, body),
   }),

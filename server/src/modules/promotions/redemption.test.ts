@@ -115,6 +115,20 @@ describe('a single-use coupon', () => {
   });
 });
 
+it('counts the uses that a coupon had before it was entered', async () => {
+  await store.api.post('/coupons', {
+    code: 'SAVE10',
+    type: 'percent',
+    value: 10,
+    maxUses: 1,
+    usedCount: 1,
+  });
+
+  await expect(store.createDraft(item, {couponCode: 'SAVE10'})).rejects.toThrow(
+    'Coupon no longer valid',
+  );
+});
+
 describe('a manual discount', () => {
   it.each([
     {canDiscount: false, expectedStatus: 403},
