@@ -1,13 +1,13 @@
 /** Requests that a storefront sends. The descriptions appear in the OpenAPI document. */
 import {z} from 'zod';
 
-import {MAX_NAME_LENGTH} from '../limits';
+import {MAX_EMAIL_LENGTH, MAX_NAME_LENGTH} from '../limits';
 import {itemListQuerySchema, skuSchema} from './catalogue';
-import {createCustomerSchema} from './customers';
 import {
   amountSchema,
   createNullableTextSchema,
   createTextSchema,
+  nameSchema,
   quantitySchema,
 } from './fields';
 import {
@@ -54,6 +54,11 @@ export const onlinePaymentSchema = z.strictObject({
     .describe("The payment provider's id, which identifies a repeat."),
 });
 
+/** `resolveOnlineCustomer` checks the format, because it depends on whether the order is paid. */
+const contactTextSchema = createNullableTextSchema(
+  createTextSchema(MAX_EMAIL_LENGTH),
+).default(null);
+
 export const onlineOrderSchema = quoteRequestSchema.extend({
   externalRef: externalRefSchema,
   lines: createLinesSchema(
@@ -63,8 +68,12 @@ export const onlineOrderSchema = quoteRequestSchema.extend({
         .describe('The line total before discounts. Calculated if omitted.'),
     }),
   ),
-  customer: createCustomerSchema
-    .pick({name: true, email: true, phone: true})
+  customer: z
+    .strictObject({
+      name: nameSchema,
+      email: contactTextSchema,
+      phone: contactTextSchema,
+    })
     .nullish(),
   discountTotal: amountSchema.nullish().describe('Calculated if omitted.'),
   tax: amountSchema.nullish().describe('Calculated if omitted.'),

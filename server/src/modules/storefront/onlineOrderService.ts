@@ -1,3 +1,4 @@
+import type {CreateCustomerInput} from '@dueback/domain/api/customers';
 import {
   ApiError,
   createInputError,
@@ -9,6 +10,7 @@ import type {
   OnlineOrderInput,
   OnlinePaymentInput,
 } from '@dueback/domain/api/storefrontInputs';
+import {resolveOnlineCustomer} from '@dueback/domain/customers/onlineCustomer';
 import type {OrderContext} from '@dueback/domain/orders/context';
 import type {RentableItem} from '@dueback/domain/orders/lines';
 import {cancelOnlineOrder} from '@dueback/domain/orders/onlineCancellation';
@@ -107,7 +109,7 @@ export async function buildOnlineOrder(
 /** An existing customer keeps the name and phone number that staff have on record. */
 async function findOrCreateCustomerId(
   transaction: BusinessScope,
-  customer: NonNullable<OnlineOrderInput['customer']>,
+  customer: CreateCustomerInput,
 ): Promise<string> {
   const [match] = await findCustomersByContact(transaction, {
     email: customer.email,
@@ -118,7 +120,7 @@ async function findOrCreateCustomerId(
   }
   const id = createId();
   await insertCustomers(transaction, [
-    {...customer, id, businessId: transaction.businessId, notes: null},
+    {...customer, id, businessId: transaction.businessId},
   ]);
   return id;
 }
@@ -128,13 +130,14 @@ async function insertOnlineOrder(
   transaction: StorefrontContext,
   input: OnlineOrderInput,
 ): Promise<OrderRecord | undefined> {
-  const {externalRef, customer} = input;
+  const {externalRef} = input;
   // Concurrent posts would otherwise each find no order and no customer, and create both.
   await lockOldestApiKey(transaction);
   await deleteRejection(transaction, {requestType: 'order', externalRef});
   if (await findOrderIdByExternalRef(transaction, externalRef)) {
     return undefined;
   }
+  const customer = resolveOnlineCustomer(input);
   const customerId = customer
     ? await findOrCreateCustomerId(transaction, customer)
     : null;

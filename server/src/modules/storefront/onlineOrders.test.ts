@@ -64,6 +64,30 @@ describe('customers', () => {
     expect(order.customerId).toBe(customer.id);
   });
 
+  it.each([
+    [{phone: 'n/a'}, {phone: null, notes: 'Phone entered online: n/a'}],
+    [
+      {email: 'maya@gmail'},
+      {email: null, notes: 'E-mail entered online: maya@gmail'},
+    ],
+  ])(
+    'moves the unusable %j of a paid order to the notes',
+    async (contact, expectedFields) => {
+      await storefront.postOrder({customer: {name: 'Maya', ...contact}});
+
+      expect(await listCustomers()).toMatchObject([expectedFields]);
+    },
+  );
+
+  it('refuses an unusable phone number on an unpaid order', async () => {
+    const {body} = await storefront.sendOrder({
+      customer: {name: 'Maya', phone: 'n/a'},
+      payment: null,
+    });
+
+    expect(body.error.details.field).toBe('customer.phone');
+  });
+
   it('creates one customer for concurrent orders with one address', async () => {
     await sendConcurrently(10);
 
