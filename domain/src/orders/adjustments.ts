@@ -1,10 +1,19 @@
+import {sumBy} from '../collections';
 import {negateAmount, prorateAmount} from '../money/arithmetic';
 import {calculateOrderValue, type OrderValue} from './balance';
 import type {OrderContext} from './context';
 import type {Adjustment, AdjustmentKind, OrderRecord} from './types';
 
 type AdjustmentFields = Pick<Adjustment, 'kind' | 'amount'> &
-  Partial<Pick<Adjustment, 'tax' | 'commission' | 'waivedAmount' | 'reason'>>;
+  Partial<Omit<Adjustment, 'id' | 'createdAt'>>;
+
+/** What a credit takes off an order. No amount is negative. */
+export type CreditValue = OrderValue & Pick<Adjustment, 'untaxedAmount'>;
+
+/** Returns the damage and cancellation fees that no credit has given back. */
+export function calculateUntaxedAmount(order: OrderRecord): number {
+  return sumBy(order.adjustments, ({untaxedAmount}) => untaxedAmount);
+}
 
 export function appendAdjustment(
   order: OrderRecord,
@@ -15,6 +24,7 @@ export function appendAdjustment(
     id: context.createId(),
     tax: 0,
     commission: 0,
+    untaxedAmount: 0,
     waivedAmount: 0,
     reason: null,
     createdAt: context.now.toISOString(),
@@ -26,7 +36,7 @@ export function appendAdjustment(
 /** Appends an adjustment that takes `value` off the order. */
 export function appendCredit(
   order: OrderRecord,
-  credit: {kind: AdjustmentKind; value: OrderValue; reason: string | null},
+  credit: {kind: AdjustmentKind; value: CreditValue; reason: string | null},
   context: OrderContext,
 ): OrderRecord {
   const {kind, value, reason} = credit;
@@ -38,6 +48,7 @@ export function appendCredit(
       amount: negateAmount(value.amount),
       tax: negateAmount(value.tax),
       commission: negateAmount(value.commission),
+      untaxedAmount: negateAmount(value.untaxedAmount),
     },
     context,
   );
@@ -49,6 +60,22 @@ export function prorateValue(value: OrderValue, amount: number): OrderValue {
     amount,
     tax: prorateAmount(value.tax, amount, value.amount),
     commission: prorateAmount(value.commission, amount, value.amount),
+  };
+}
+
+/** Returns a credit of `amount` that lowers every part of the order's value in proportion. */
+export function calculateProportionalCredit(
+  order: OrderRecord,
+  amount: number,
+): CreditValue {
+  const value = calculateOrderValue(order);
+  return {
+    ...prorateValue(value, amount),
+    untaxedAmount: prorateAmount(
+      calculateUntaxedAmount(order),
+      amount,
+      value.amount,
+    ),
   };
 }
 

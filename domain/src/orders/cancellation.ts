@@ -2,7 +2,11 @@ import {assertCanGiveRefund} from '../access/permissions';
 import {createInputError} from '../api/errors';
 import type {CancelOrderInput} from '../api/orderInputs';
 import {formatMoney} from '../money/currency';
-import {appendAdjustment, appendCredit} from './adjustments';
+import {
+  appendAdjustment,
+  appendCredit,
+  calculateUntaxedAmount,
+} from './adjustments';
 import {calculateOrderValue, calculateRentPaid} from './balance';
 import type {OrderContext} from './context';
 import {appendHistory} from './history';
@@ -28,15 +32,23 @@ export function markCancelled(
     );
   }
 
+  const value = {
+    ...calculateOrderValue(order),
+    untaxedAmount: calculateUntaxedAmount(order),
+  };
   let cancelledOrder = appendCredit(
     {...order, status: 'cancelled', closedAt: context.now.toISOString()},
-    {kind: 'cancellation', value: calculateOrderValue(order), reason},
+    {kind: 'cancellation', value, reason},
     context,
   );
   if (cancellationFee > 0) {
     cancelledOrder = appendAdjustment(
       cancelledOrder,
-      {kind: 'cancellation_fee', amount: cancellationFee},
+      {
+        kind: 'cancellation_fee',
+        amount: cancellationFee,
+        untaxedAmount: cancellationFee,
+      },
       context,
     );
   }

@@ -12,7 +12,9 @@ import {
 } from '../../test/orderFixtures';
 import {calculateOrderBalance} from './balance';
 import {addDamageFee, voidPayment, writeOffBalance} from './corrections';
+import {handOverOrder} from './handover';
 import {deriveLedgerEntries} from './ledger';
+import {cancelManualPayment} from './payments';
 import {approveTender} from './settlement';
 
 const voidFirstPayment = (order, hours) =>
@@ -97,4 +99,28 @@ it('writes off a damage fee without tax after rent was written off', () => {
   const order = writeOffBalance(damagedOrder, {reason: 'Goodwill'}, context);
 
   expect(order.adjustments.at(-1)).toMatchObject({amount: -3000, tax: 0});
+});
+
+it('covers a damage fee with a deposit whose refund staff then cancel', () => {
+  const context = createContext();
+  const draft = payOrder(createDraft({item: {depositAmount: 5000}}), {
+    method: 'card',
+  });
+  const paidOrder = approveTender(draft, draft.tenders[0].id, {}, context);
+  const damagedOrder = addDamageFee(
+    checkInAtHour(handOverOrder(paidOrder, context), 24),
+    {amount: 3000, reason: 'Bent wheel'},
+    context,
+  );
+
+  const order = cancelManualPayment(
+    damagedOrder,
+    {paymentId: damagedOrder.payments.at(-1).id},
+    context,
+  );
+
+  expect(calculateOrderBalance(order)).toMatchObject({
+    balanceDue: 0,
+    refundDue: 2000,
+  });
 });

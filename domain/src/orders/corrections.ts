@@ -3,12 +3,14 @@ import {assertAdmin, assertCanGiveRefund} from '../access/permissions';
 import {ApiError} from '../api/errors';
 import type {DamageFeeInput, WriteOffInput} from '../api/orderInputs';
 import {isSameBusinessDate} from '../time/zones';
-import {appendCredit, prorateValue} from './adjustments';
 import {
-  calculateDeficit,
-  calculateOrderValue,
-  type OrderValue,
-} from './balance';
+  appendCredit,
+  calculateProportionalCredit,
+  calculateUntaxedAmount,
+  type CreditValue,
+  prorateValue,
+} from './adjustments';
+import {calculateDeficit, calculateOrderValue} from './balance';
 import type {OrderContext, StaffOrderContext} from './context';
 import {applyDepositSurplus} from './deposit';
 import {appendDamageFee} from './fees';
@@ -89,20 +91,22 @@ export function addDamageFee(
 function calculateWriteOffValue(
   order: OrderRecord,
   amount: number,
-): OrderValue {
+): CreditValue {
   const value = calculateOrderValue(order);
-  // A write-off offsets only the fees that precede it.
-  const remainingDamageFees = order.adjustments
-    .filter(({kind}) => kind === 'damage_fee' || kind === 'write_off')
-    .reduce((sum, adjustment) => Math.max(0, sum + adjustment.amount), 0);
-  const untaxedAmount = Math.max(
-    0,
-    Math.min(amount, remainingDamageFees, value.amount - value.tax),
+  if (amount === value.amount) {
+    return calculateProportionalCredit(order, amount);
+  }
+  const untaxedAmount = Math.min(
+    amount,
+    calculateUntaxedAmount(order),
+    value.amount - value.tax,
   );
   const taxedValue = {...value, amount: value.amount - untaxedAmount};
-  return amount === value.amount
-    ? value
-    : {...prorateValue(taxedValue, amount - untaxedAmount), amount};
+  return {
+    ...prorateValue(taxedValue, amount - untaxedAmount),
+    amount,
+    untaxedAmount,
+  };
 }
 
 export function writeOffBalance(

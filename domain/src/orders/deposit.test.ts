@@ -31,6 +31,24 @@ it('keeps the reduction through an edit', () => {
   );
 });
 
+it.each([
+  [8, 10000],
+  [1, 5000],
+])(
+  'leaves %i of 10 units a deposit of %i after it was lowered to 10000',
+  (qty, expectedDeposit) => {
+    const order = lowerDeposit(
+      createConfirmedOrder({item, qty: 10}),
+      {...input, deposit: 10000},
+      createContext(),
+    );
+
+    expect(applyEdit(order, {lines: [{itemId: 'bike', qty}]}).deposit).toBe(
+      expectedDeposit,
+    );
+  },
+);
+
 it('needs the discount permission to lower a deposit', () => {
   expect(() =>
     lowerDeposit(

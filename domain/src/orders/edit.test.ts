@@ -1,4 +1,4 @@
-import {expect, it} from 'vitest';
+import {describe, expect, it} from 'vitest';
 
 import {
   applyEdit,
@@ -6,11 +6,14 @@ import {
   createConfirmedOrder,
   createContext,
   createCoupon,
+  createDraft,
   createItem,
   createOutOrder,
   getInstant,
 } from '../../test/orderFixtures';
 import {calculateOrderBalance, calculateOrderValue} from './balance';
+import {confirmOrder} from './confirmation';
+import {writeOffBalance} from './corrections';
 import {refundOrder} from './refunds';
 
 const setQuantity = (order, qty) =>
@@ -112,4 +115,63 @@ it('refuses a returned order', () => {
   expect(() =>
     applyEdit(checkInAtHour(createOutOrder(), 24), {endAt: getInstant(48)}),
   ).toThrow('already completed');
+});
+
+describe('shortening a rental', () => {
+  const setEnd = (order, hours) => applyEdit(order, {endAt: getInstant(hours)});
+  const outOrder = createOutOrder({qty: 2, endHours: 72});
+  const refundedOrder = refundOrder(
+    outOrder,
+    {lines: [{orderLineId: outOrder.lines[0].id, qty: 1}], reason: 'Flat tire'},
+    createContext(),
+  );
+  const writtenOffOrder = writeOffBalance(
+    setEnd(outOrder, 96),
+    {reason: 'Goodwill'},
+    createContext(),
+  );
+
+  it('does not credit a refunded unit a second time', () => {
+    expect(() => setEnd(refundedOrder, 48)).toThrow(
+      'Check in the refunded City bike',
+    );
+  });
+
+  it('credits the other unit once the refunded one is back', () => {
+    const order = setEnd(checkInAtHour(refundedOrder, 1, {qty: 1}), 48);
+
+    expect(calculateOrderBalance(order).refundDue).toBe(2000);
+  });
+
+  it('does not refund time that was written off', () => {
+    expect(() => setEnd(writtenOffOrder, 72)).toThrow('written off');
+  });
+
+  it('takes back an extension made after a write-off', () => {
+    const order = setEnd(setEnd(writtenOffOrder, 120), 96);
+
+    expect(calculateOrderBalance(order).balanceDue).toBe(0);
+  });
+});
+
+describe('removing the customer', () => {
+  const customerId = 'customer';
+
+  it('is refused when they pay at pickup', () => {
+    const order = confirmOrder(
+      createDraft({customerId}),
+      {deferPayment: true},
+      createContext(),
+    );
+
+    expect(() => applyEdit(order, {customerId: null})).toThrow(
+      'needs a customer',
+    );
+  });
+
+  it('is allowed once the order is paid', () => {
+    const order = createConfirmedOrder({customerId});
+
+    expect(applyEdit(order, {customerId: null}).customerId).toBeNull();
+  });
 });

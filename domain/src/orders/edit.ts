@@ -1,4 +1,3 @@
-import {ApiError} from '../api/errors';
 import type {EditOrderInput} from '../api/orderInputs';
 import {
   calculateTotals,
@@ -8,11 +7,10 @@ import {
 import {calculateUnitPrice} from '../pricing/unitPrice';
 import {formatDateTime} from '../time/format';
 import {calculateRentalDuration, type RentalPeriod} from '../time/rentalPeriod';
-import {getEpochMs, truncateToMinute} from '../time/zones';
 import {limitTaxAndCommission} from './adjustments';
-import {calculateOrderValue} from './balance';
 import type {OrderContext} from './context';
 import {refundDepositSurplus} from './deposit';
+import {assertEditAllowed, assertNoRepeatedCredit} from './editChecks';
 import {appendHistory} from './history';
 import {
   assertLinesWithinLimit,
@@ -25,48 +23,7 @@ import {
   requireRentableItem,
   sumLines,
 } from './lines';
-import {assertActionAllowed} from './status';
 import type {OrderLine, OrderRecord} from './types';
-
-function assertEditAllowed(
-  order: OrderRecord,
-  input: EditOrderInput,
-  now: Date,
-): void {
-  if (input.version !== order.version) {
-    throw new ApiError(
-      'stale_version',
-      'Someone else changed this order. Review it and try again.',
-    );
-  }
-  assertActionAllowed(order, 'edit');
-  if (input.removeCoupon && order.status !== 'draft') {
-    throw new ApiError(
-      'conflict',
-      'The coupon of a confirmed order cannot be removed.',
-    );
-  }
-  if (order.status !== 'out') {
-    return;
-  }
-  if (input.lines || (input.startAt ?? order.startAt) !== order.startAt) {
-    throw new ApiError(
-      'invalid_order_status',
-      'Once checked out, only the due-back time and the customer can change.',
-    );
-  }
-  const earliestEndMs = Math.min(
-    getEpochMs(order.endAt),
-    truncateToMinute(now).getTime(),
-  );
-  if (input.endAt && getEpochMs(input.endAt) < earliestEndMs) {
-    throw new ApiError(
-      'conflict',
-      'The due-back time cannot move into the past.',
-      {field: 'endAt'},
-    );
-  }
-}
 
 /**
  * An existing line changes by the difference in its stored tiers' price, which
@@ -132,6 +89,14 @@ function recalculateTotals(
   return calculateTotals(subtotal, terms, tax);
 }
 
+/** A lowered deposit grows with added units, and shrinks only where it would exceed `fullDeposit`. */
+function recalculateDeposit(order: OrderRecord, fullDeposit: number): number {
+  return Math.max(
+    fullDeposit - order.depositReduction,
+    Math.min(order.deposit, fullDeposit),
+  );
+}
+
 function describeEdit(
   previous: OrderRecord,
   edited: OrderRecord,
@@ -182,16 +147,11 @@ export function editOrder(
     ...recalculateTotals(order, subtotal, terms),
     terms,
     lines,
-    deposit: Math.max(0, deposit - order.depositReduction),
+    deposit: recalculateDeposit(order, deposit),
     customerId:
       input.customerId === undefined ? order.customerId : input.customerId,
   };
-  if (calculateOrderValue(editedOrder).amount < 0) {
-    throw new ApiError(
-      'conflict',
-      'The new total is less than what has already been refunded.',
-    );
-  }
+  assertNoRepeatedCredit(order, editedOrder);
 
   const isExtension = order.status === 'out' && period.endAt > order.endAt;
   const recordedOrder = appendHistory(

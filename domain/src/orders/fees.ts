@@ -66,7 +66,7 @@ export function appendDamageFee(
 ): OrderRecord {
   const chargedOrder = appendAdjustment(
     order,
-    {kind: 'damage_fee', amount, reason},
+    {kind: 'damage_fee', amount, untaxedAmount: amount, reason},
     context,
   );
   return appendHistory(

@@ -8,6 +8,7 @@ import {
   scenarioArbitrary,
 } from '../../test/orderOperations';
 import {sumBy} from '../collections';
+import {calculateUntaxedAmount} from './adjustments';
 import {calculateOrderBalance, calculateOrderValue} from './balance';
 import {deriveLedgerEntries, deriveTenderEntries} from './ledger';
 import {isOutgoingTender} from './tenders';
@@ -122,6 +123,7 @@ describe('after any sequence of operations', () => {
       const amounts = {
         ...value,
         netSales: value.amount - value.tax,
+        untaxedAmount: calculateUntaxedAmount(order),
         depositHeld: calculateOrderBalance(order).depositHeld,
         minLinePrice: Math.min(...order.lines.map(({price}) => price)),
         minPayment: Math.min(...order.payments.map(({amount}) => amount)),

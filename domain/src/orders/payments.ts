@@ -5,8 +5,9 @@ import {formatMoney} from '../money/currency';
 import {calculateDeficit, calculateOrderBalance} from './balance';
 import {requireMerchantAccountType} from './confirmation';
 import type {OrderContext} from './context';
+import {applyDepositSurplus} from './deposit';
 import {approveTender, assertTenderPending, failTender} from './settlement';
-import {assertNoPendingPayment} from './status';
+import {assertNoPendingPayment, findPendingPaymentTender} from './status';
 import {
   appendPendingTender,
   requirePaymentTender,
@@ -15,7 +16,6 @@ import {
 import type {OrderRecord, Tender} from './types';
 
 export const READER_REQUIRED_MESSAGE = 'Pair a card reader in Settings';
-export const CANCELLED_BY_STAFF_REASON = 'Cancelled by staff';
 
 export function calculateChange(
   amount: number,
@@ -134,6 +134,19 @@ export function completeManualPayment(
   );
 }
 
+/** Staff stop a pending tender. A deposit that stays in the store covers a fee added since the return. */
+export function cancelTender(
+  order: OrderRecord,
+  tenderId: string,
+  context: OrderContext,
+): OrderRecord {
+  const failure = {failureReason: 'Cancelled by staff'};
+  const updatedOrder = failTender(order, tenderId, failure, context);
+  return order.status === 'returned' && !findPendingPaymentTender(updatedOrder)
+    ? applyDepositSurplus(updatedOrder, context)
+    : updatedOrder;
+}
+
 export function cancelManualPayment(
   order: OrderRecord,
   input: {paymentId: string},
@@ -141,10 +154,5 @@ export function cancelManualPayment(
 ): OrderRecord {
   const tender = requirePaymentTender(order, input.paymentId);
   assertSettledByStaff(tender);
-  return failTender(
-    order,
-    tender.id,
-    {failureReason: CANCELLED_BY_STAFF_REASON},
-    context,
-  );
+  return cancelTender(order, tender.id, context);
 }

@@ -1,5 +1,6 @@
 import {describe, expect, it} from 'vitest';
 
+import {createStorefrontOrder} from '../../test/onlineOrderFixtures';
 import {
   applyEdit,
   checkInAtHour,
@@ -148,6 +149,61 @@ describe('by line', () => {
   it('is refused before the handover', () => {
     expect(() => refundUnit(createConfirmedOrder())).toThrow(
       'not been checked out',
+    );
+  });
+});
+
+describe('on an order with an unpaid fee', () => {
+  const order = checkInAtHour(createOutOrder(), 24, {damageFee: 8000});
+
+  it('sends back the amount entered', () => {
+    expect(applyRefund(order, {amount: 500}).tenders.at(-1)).toMatchObject({
+      type: 'refund',
+      amount: 500,
+    });
+  });
+
+  it('sends back the price of a line', () => {
+    expect(refundUnit(order).tenders.at(-1)).toMatchObject({
+      type: 'refund',
+      amount: 2000,
+    });
+  });
+
+  it('leaves the fee due', () => {
+    expect(
+      calculateOrderBalance(applyRefund(order, {amount: 500})).balanceDue,
+    ).toBe(8000);
+  });
+
+  it('cannot be repeated to write off the fee', () => {
+    const refundedOrder = applyRefund(order, {amount: 2000});
+
+    expect(() => applyRefund(refundedOrder, {amount: 2000})).toThrow(
+      'At most $0.00 can be refunded.',
+    );
+  });
+});
+
+describe('of a line that a storefront sold', () => {
+  const createOutOnlineOrder = amount =>
+    handOverOrder(
+      createStorefrontOrder({
+        lines: [{item: createItem(), qty: 2}],
+        payment: {amount},
+      }),
+      createContext(),
+    );
+
+  it('is its share of a payment below the total', () => {
+    expect(refundUnit(createOutOnlineOrder(3000)).tenders.at(-1).amount).toBe(
+      1500,
+    );
+  });
+
+  it('excludes what was paid above the total', () => {
+    expect(refundUnit(createOutOnlineOrder(4500)).tenders.at(-1).amount).toBe(
+      2000,
     );
   });
 });

@@ -9,18 +9,19 @@ import type {
   RefundInput,
   RepaymentInput,
 } from '../api/orderInputs';
-import {allocateAmount, prorateAmount} from '../money/arithmetic';
 import {formatMoney} from '../money/currency';
-import {appendCredit, prorateValue} from './adjustments';
+import {
+  appendCredit,
+  calculateProportionalCredit,
+  type CreditValue,
+} from './adjustments';
 import {
   calculateOrderBalance,
-  calculateOrderValue,
   calculateRentPaid,
   calculateSurplus,
-  type OrderValue,
 } from './balance';
 import type {OrderContext, StaffOrderContext} from './context';
-import {replaceOrderLine, requireOrderLine} from './lines';
+import {calculateLineCredit, markUnitsRefunded} from './lineCredit';
 import {assertActionAllowed} from './status';
 import {ALL_ACCOUNTS, refundSurplus} from './surplus';
 import type {OrderRecord} from './types';
@@ -28,23 +29,6 @@ import type {OrderRecord} from './types';
 /** Returns the largest `amount` that a refund accepts. */
 export function calculateMaxRefund(order: OrderRecord): number {
   return calculateOrderBalance(order).refundDue + calculateRentPaid(order);
-}
-
-/** Returns the share of the total, after discounts and with tax, of the line's next `qty` unrefunded units. */
-export function calculateLineRefundAmount(
-  order: OrderRecord,
-  {orderLineId, qty}: LineQuantity,
-): number {
-  const line = requireOrderLine(order, orderLineId);
-  const lineTotals = allocateAmount(
-    order.total,
-    order.lines.map(({price}) => price),
-  );
-  const lineTotal = lineTotals[order.lines.indexOf(line)] ?? 0;
-  return (
-    prorateAmount(lineTotal, line.refundedQty + qty, line.qty) -
-    prorateAmount(lineTotal, line.refundedQty, line.qty)
-  );
 }
 
 function assertRefundable(
@@ -63,7 +47,7 @@ function assertRefundable(
 
 function appendRefundCredit(
   order: OrderRecord,
-  value: OrderValue,
+  value: CreditValue,
   reason: string | null | undefined,
   context: OrderContext,
 ): OrderRecord {
@@ -81,34 +65,17 @@ function refundAmount(
 ): OrderRecord {
   assertRefundable(amount, calculateMaxRefund(order), context);
   const creditAmount = amount - calculateOrderBalance(order).refundDue;
-  let creditedOrder = order;
-  if (creditAmount > 0) {
-    assertActionAllowed(order, 'refundAmount');
-    const credit = prorateValue(calculateOrderValue(order), creditAmount);
-    creditedOrder = appendRefundCredit(order, credit, reason, context);
+  const refund = {accounts: ALL_ACCOUNTS, maxAmount: amount};
+  if (creditAmount <= 0) {
+    return refundSurplus(order, refund, context);
   }
-  return refundSurplus(
-    creditedOrder,
-    {accounts: ALL_ACCOUNTS, maxAmount: amount},
+  assertActionAllowed(order, 'refundAmount');
+  return appendRefundCredit(
+    refundSurplus(order, {...refund, extraRentAmount: creditAmount}, context),
+    calculateProportionalCredit(order, creditAmount),
+    reason,
     context,
   );
-}
-
-/** Uses the tax and commission of the rent, not of untaxed fees, up to what earlier credits left. */
-function calculateLineCredit(order: OrderRecord, amount: number): OrderValue {
-  const remainingValue = calculateOrderValue(order);
-  if (amount === remainingValue.amount) {
-    return remainingValue;
-  }
-  const share = prorateValue(
-    {amount: order.total, tax: order.tax, commission: order.commission},
-    amount,
-  );
-  return {
-    amount,
-    tax: Math.min(share.tax, remainingValue.tax),
-    commission: Math.min(share.commission, remainingValue.commission),
-  };
 }
 
 function refundLines(
@@ -118,38 +85,25 @@ function refundLines(
   context: OrderContext,
 ): OrderRecord {
   assertActionAllowed(order, 'refundLines');
-  let markedOrder = order;
-  let amount = 0;
-  for (const request of requests) {
-    const line = requireOrderLine(markedOrder, request.orderLineId);
-    const refundableQty = line.qty - line.refundedQty;
-    if (request.qty > refundableQty) {
-      throw new ApiError(
-        'conflict',
-        `Only ${refundableQty} of ${line.name} can still be refunded.`,
-      );
-    }
-    amount += calculateLineRefundAmount(markedOrder, request);
-    markedOrder = replaceOrderLine(markedOrder, {
-      ...line,
-      refundedQty: line.refundedQty + request.qty,
-    });
-  }
+  const {markedOrder, amount} = markUnitsRefunded(order, requests);
   assertRefundable(amount, calculateRentPaid(order), context);
-  const creditedOrder = appendRefundCredit(
+  const refundedOrder = refundSurplus(
     markedOrder,
+    {accounts: ['rent'], maxAmount: amount, extraRentAmount: amount},
+    context,
+  );
+  return appendRefundCredit(
+    refundedOrder,
     calculateLineCredit(order, amount),
     reason,
     context,
   );
-  return refundSurplus(
-    creditedOrder,
-    {accounts: ['rent'], maxAmount: amount},
-    context,
-  );
 }
 
-/** An `amount` first settles money already owed. Anything more, and any line, lowers the order's value. */
+/**
+ * An `amount` first settles money already owed. Anything more, and any line, lowers the
+ * order's value. An unpaid balance stays due, because only an Admin may write it off.
+ */
 export function refundOrder(
   order: OrderRecord,
   input: RefundInput,

@@ -27,6 +27,8 @@ interface SourceShare {
 interface SurplusRefund {
   accounts: readonly Account[];
   maxAmount?: number;
+  /** Paid rent to send back on top of the surplus. The caller takes it off the order's value. */
+  extraRentAmount?: number;
   /** Replaces the way that the money came in. */
   repayment?: {processor: TenderProcessor; providerRef: string | null};
 }
@@ -85,13 +87,22 @@ function appendRefundTender(
 /** Appends one refund tender for each source tender that holds part of the surplus. */
 export function refundSurplus(
   order: OrderRecord,
-  {accounts, maxAmount = Infinity, repayment}: SurplusRefund,
+  {
+    accounts,
+    maxAmount = Infinity,
+    extraRentAmount = 0,
+    repayment,
+  }: SurplusRefund,
   context: OrderContext,
 ): OrderRecord {
   const shares: SourceShare[] = [];
   for (const account of accounts) {
     const remainingAmount = maxAmount - sumBy(shares, share => share.amount);
-    const amount = Math.min(remainingAmount, calculateSurplus(order, account));
+    const extraAmount = account === 'rent' ? extraRentAmount : 0;
+    const amount = Math.min(
+      remainingAmount,
+      calculateSurplus(order, account) + extraAmount,
+    );
     shares.push(...allocateToSources(order, account, amount));
   }
 

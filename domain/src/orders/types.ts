@@ -61,6 +61,8 @@ export interface Adjustment {
   amount: number;
   tax: number;
   commission: number;
+  /** The part of `amount` that is a damage or cancellation fee, or gives one back. */
+  untaxedAmount: number;
   /** The part of a proposed late fee that staff did not charge. */
   waivedAmount: number;
   reason: string | null;
@@ -195,7 +197,7 @@ export interface OrderRecord extends RentalPeriod, Totals {
   status: OrderStatus;
   terms: PricingTerms;
   deposit: number;
-  /** How far staff lowered `deposit` below the sum of the lines' deposits. */
+  /** How far staff lowered `deposit`. Negative when a storefront took more than the lines' deposits. */
   depositReduction: number;
   notes: string | null;
   /** Irregularities in a storefront order that was accepted anyway, worded for staff. */

@@ -10,6 +10,7 @@ import {
   payOrder,
 } from '../../test/orderFixtures';
 import {cancelOrder} from '../orders/cancellation';
+import {writeOffBalance} from '../orders/corrections';
 import {refundOrder} from '../orders/refunds';
 import {approveTender} from '../orders/settlement';
 import {swapUnits} from '../orders/swap';
@@ -109,6 +110,56 @@ describe('item revenue', () => {
         measure: 'rentedUnitCount',
       }),
     ).toEqual({bike: -2});
+  });
+});
+
+describe('net sales by tax rate', () => {
+  const sumByRate = (previous, current) =>
+    sumChanges(previous, current, {dimension: 'tax_rate', measure: 'netSales'});
+  const sumRefund = (order, input) =>
+    sumByRate(
+      order,
+      refundOrder(order, {reason: 'Goodwill', ...input}, createContext()),
+    );
+  const location = {taxRatePct: 10};
+  const outOrder = createOutOrder({location});
+  const damagedOrder = checkInAtHour(outOrder, 24, {damageFee: 3000});
+
+  it('lists a damage fee as untaxed', () => {
+    expect(sumByRate(outOrder, damagedOrder)).toEqual({0: 3000});
+  });
+
+  it('takes a written-off damage fee from untaxed sales', () => {
+    const order = writeOffBalance(
+      damagedOrder,
+      {reason: 'Unreachable'},
+      createContext(),
+    );
+
+    expect(sumByRate(damagedOrder, order)).toEqual({0: -3000});
+  });
+
+  it('takes a refunded cancellation fee from untaxed sales', () => {
+    const order = cancelOrder(
+      createConfirmedOrder({location}),
+      {cancellationFee: 500},
+      createContext(),
+    );
+
+    expect(sumRefund(order, {amount: 500})).toEqual({0: -500});
+  });
+
+  it('splits an amount refund in proportion', () => {
+    expect(sumRefund(payOrder(damagedOrder), {amount: 2600})).toEqual({
+      0: -1500,
+      10: -1000,
+    });
+  });
+
+  it('takes a line refund from taxed sales', () => {
+    const lines = [{orderLineId: outOrder.lines[0].id, qty: 1}];
+
+    expect(sumRefund(payOrder(damagedOrder), {lines})).toEqual({10: -2000});
   });
 });
 

@@ -1,5 +1,6 @@
 /** Derives what a change to an order adds to the totals that reports read. */
 import {sumBy} from '../collections';
+import {calculateUntaxedAmount} from '../orders/adjustments';
 import {calculateOrderBalance} from '../orders/balance';
 import type {OrderContext} from '../orders/context';
 import {
@@ -7,7 +8,6 @@ import {
   deriveTenderEntries,
   getLedgerUserId,
   type LedgerEntry,
-  type LedgerEntryKind,
   type TenderEntry,
 } from '../orders/ledger';
 import {isOutgoingTender} from '../orders/tenders';
@@ -21,11 +21,6 @@ import type {
   UndatedTotalsChange,
 } from './measures';
 import {deriveRentedTimeChanges} from './utilization';
-
-const UNTAXED_KINDS: readonly LedgerEntryKind[] = [
-  'damage_fee',
-  'cancellation_fee',
-];
 
 /** Returns no change when the order has no such group. */
 function createChanges(
@@ -44,10 +39,9 @@ function deriveSalesChanges(
   const {terms} = order;
   const {kind, orderCount, netSales, tax, commission, discountTotal} = entry;
   const sales = {orderCount, netSales, tax, commission, discountTotal};
-  const taxRatePct = UNTAXED_KINDS.includes(kind) ? 0 : terms.taxRatePct;
   return [
     ...createChanges('channel', order.channel, sales),
-    ...createChanges('tax_rate', String(taxRatePct), {netSales, tax}),
+    ...createChanges('tax_rate', String(terms.taxRatePct), {netSales, tax}),
     ...createChanges('discount', terms.automaticDiscount?.id, {
       ...sales,
       discountAmount: entry.automaticDiscountAmount,
@@ -66,6 +60,25 @@ function deriveSalesChanges(
       waivedAmount: entry.waivedAmount,
       writtenOffAmount: kind === 'write_off' ? -(netSales + tax) : 0,
     }),
+  ];
+}
+
+/** `deriveSalesChanges` counts every entry at the order's tax rate. This moves the untaxed part to rate 0. */
+function deriveUntaxedChanges(
+  previous: OrderRecord | null,
+  current: OrderRecord,
+): UndatedTotalsChange[] {
+  const increase =
+    calculateUntaxedAmount(current) -
+    (previous ? calculateUntaxedAmount(previous) : 0);
+  if (increase === 0) {
+    return [];
+  }
+  return [
+    ...createChanges('tax_rate', String(current.terms.taxRatePct), {
+      netSales: -increase,
+    }),
+    ...createChanges('tax_rate', '0', {netSales: increase}),
   ];
 }
 
@@ -122,6 +135,7 @@ export function deriveTotalsChanges(
     ...deriveLedgerEntries(previous, current).flatMap(entry =>
       deriveSalesChanges(current, entry, context),
     ),
+    ...deriveUntaxedChanges(previous, current),
     ...deriveTenderEntries(previous, current).flatMap(entry =>
       deriveTenderChanges(current, entry),
     ),

@@ -42,6 +42,7 @@ export const paymentsMigration = createTablesMigration({
     amount BIGINT NOT NULL,
     tax BIGINT NOT NULL,
     commission BIGINT NOT NULL,
+    untaxed_amount BIGINT NOT NULL,
     waived_amount BIGINT NOT NULL,
     reason VARCHAR(500),
     created_at DATETIME(3) NOT NULL`,

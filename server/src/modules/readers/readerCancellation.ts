@@ -1,10 +1,7 @@
 import {ApiError} from '@dueback/domain/api/errors';
 import type {OrderContext} from '@dueback/domain/orders/context';
-import {CANCELLED_BY_STAFF_REASON} from '@dueback/domain/orders/payments';
-import {
-  assertTenderPending,
-  failTender,
-} from '@dueback/domain/orders/settlement';
+import {cancelTender} from '@dueback/domain/orders/payments';
+import {assertTenderPending} from '@dueback/domain/orders/settlement';
 import type {OrderRecord, Tender} from '@dueback/domain/orders/types';
 
 import type {BusinessContext} from '../../context';
@@ -24,8 +21,7 @@ export async function cancelReaderTender(
   assertTenderPending(tender);
   const operation = await getOperation(transaction, tender.id);
   if (!operation.serviceId) {
-    const failure = {failureReason: CANCELLED_BY_STAFF_REASON};
-    return failTender(order, tender.id, failure, orderContext);
+    return cancelTender(order, tender.id, orderContext);
   }
   if (tender.type === 'refund') {
     throw new ApiError(
