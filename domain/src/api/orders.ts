@@ -83,7 +83,7 @@ export interface Order extends OrderRecord, OrderSummary {
 /** The data of an event on `GET /orders/stream`. */
 export interface OrderEvent {
   orderId: string;
-  /** Ascending without gaps at one location. */
+  /** Ascending at one location. A gap is a change in stock. */
   sequence: number;
   type: 'online_order_created' | 'order_changed';
 }

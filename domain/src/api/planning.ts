@@ -137,15 +137,19 @@ export interface ListPreview<Row> {
   data: Row[];
 }
 
-export interface Today {
-  businessDate: string;
-  pickups: ListPreview<OrderSummary>;
-  returns: ListPreview<OrderSummary>;
-  overdue: ListPreview<OrderSummary>;
-  unsettled: ListPreview<OrderSummary>;
-  shortOrders: ListPreview<ShortOrder>;
+/** The amounts are sums over all `count` orders. */
+export interface OrderListPreview<Row = OrderSummary> extends ListPreview<Row> {
   amountToCollect: number;
   amountToRefund: number;
+}
+
+export interface Today {
+  businessDate: string;
+  pickups: OrderListPreview;
+  returns: OrderListPreview;
+  overdue: OrderListPreview;
+  unsettled: OrderListPreview;
+  shortOrders: ListPreview<ShortOrder>;
   outOfServiceUnits: number;
   sales: {orderCount: number; netSales: number; tax: number};
 }

@@ -40,15 +40,25 @@ export const UNBOUNDED_END_MS = Date.UTC(9999, 0, 1);
 
 const MIN_OVERDUE_BLOCK_MS = 2 * HOUR_MS;
 
+export function addBuffer(
+  {startMs, endMs}: Interval,
+  bufferMinutes: number,
+): Interval {
+  return {startMs, endMs: endMs + bufferMinutes * MINUTE_MS};
+}
+
 /** Returns the interval that a rental of `rentalPeriod` occupies, with its buffer. */
 export function getOccupiedInterval(
   rentalPeriod: RentalPeriod,
   bufferMinutes: number,
 ): Interval {
-  return {
-    startMs: getEpochMs(rentalPeriod.startAt),
-    endMs: getEpochMs(rentalPeriod.endAt) + bufferMinutes * MINUTE_MS,
-  };
+  return addBuffer(
+    {
+      startMs: getEpochMs(rentalPeriod.startAt),
+      endMs: getEpochMs(rentalPeriod.endAt),
+    },
+    bufferMinutes,
+  );
 }
 
 /** Returns the instant from which the units of `reservation` are expected to be free. */

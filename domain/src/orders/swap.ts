@@ -14,7 +14,7 @@ import {assertActionAllowed} from './status';
 import type {OrderLine, OrderRecord} from './types';
 
 /** Moves `qty` units of `line` to a line for `replacement` with the same price, tiers and deposit. */
-function splitLine(
+export function splitLine(
   line: OrderLine,
   qty: number,
   replacement: RentableItem,
@@ -47,6 +47,15 @@ function splitLine(
     : [replacementLine];
 }
 
+export function assertLineCountWithinLimit(lines: readonly OrderLine[]): void {
+  if (lines.length > MAX_ORDER_LINE_COUNT) {
+    throw new ApiError(
+      'conflict',
+      `An order can have at most ${MAX_ORDER_LINE_COUNT} lines.`,
+    );
+  }
+}
+
 /** Takes units back and hands out as many of `input.itemId`, which may be the same item. */
 export function swapUnits(
   order: OrderRecord,
@@ -66,12 +75,7 @@ export function swapUnits(
   const lines = order.lines.flatMap(candidate =>
     candidate === line ? swappedLines : [candidate],
   );
-  if (lines.length > MAX_ORDER_LINE_COUNT) {
-    throw new ApiError(
-      'conflict',
-      `An order can have at most ${MAX_ORDER_LINE_COUNT} lines.`,
-    );
-  }
+  assertLineCountWithinLimit(lines);
 
   const swappedOrder = appendUnitReturn(
     {...order, lines},

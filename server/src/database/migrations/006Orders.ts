@@ -107,7 +107,7 @@ export const ordersMigration = createTablesMigration({
     business_id ${ID} NOT NULL,
     location_id ${ID} NOT NULL,
     sequence BIGINT NOT NULL,
-    order_id ${ID} NOT NULL,
+    order_id ${ID},
     type VARCHAR(40) NOT NULL,
     created_at DATETIME(3) NOT NULL,
     PRIMARY KEY (location_id, sequence),

@@ -71,6 +71,12 @@ export interface OrderTables {
   orderHistory: Table<HistoryEntry, OrderChildColumns & {createdAt: Date}>;
   orderEvents: Table<
     OrderEvent,
-    {businessId: string; locationId: string; createdAt: Date}
+    {
+      businessId: string;
+      locationId: string;
+      orderId: string | null;
+      type: OrderEvent['type'] | 'stock_changed';
+      createdAt: Date;
+    }
   >;
 }

@@ -1,9 +1,12 @@
 import type {ControlEventName} from '@dueback/domain/api/orderEvents';
-import type {OrderEvent} from '@dueback/domain/api/orders';
 import {createEventBuffer, type EventBuffer, type Session} from 'better-sse';
 import type {Response} from 'express';
 
-import type {EventCursor} from './orderEventRepository';
+import {
+  type EventCursor,
+  isOrderEvent,
+  type StoredEvent,
+} from './orderEventRepository';
 
 /** A client that leaves this much unread is disconnected, and resumes when it reconnects. */
 const MAX_BUFFERED_BYTES = 512 * 1024;
@@ -22,30 +25,39 @@ export class OrderStream {
   ) {}
 
   /** Skips the events that the client already has. */
-  sendEvents(events: readonly OrderEvent[]): void {
+  sendEvents(events: readonly StoredEvent[]): void {
     const buffer = createEventBuffer();
     for (const event of events) {
-      if (event.sequence > this.subscription.sequence) {
-        this.subscription.sequence = event.sequence;
+      if (event.sequence <= this.subscription.sequence) {
+        continue;
+      }
+      this.subscription.sequence = event.sequence;
+      if (isOrderEvent(event)) {
         buffer.push(event, 'message', String(event.sequence));
+      } else {
+        this.appendControlEvent(buffer, 'heartbeat');
       }
     }
     this.writeBuffer(buffer);
   }
 
   sendControlEvent(name: ControlEventName): void {
-    const {sequence, hasControlEvents} = this.subscription;
-    const buffer = createEventBuffer();
-    this.writeBuffer(
-      hasControlEvents
-        ? buffer.push({sequence}, name, String(sequence))
-        : buffer.comment(name).dispatch(),
-    );
+    this.writeBuffer(this.appendControlEvent(createEventBuffer(), name));
   }
 
   close(): void {
     this.sendControlEvent('end');
     this.response.end();
+  }
+
+  private appendControlEvent(
+    buffer: EventBuffer,
+    name: ControlEventName,
+  ): EventBuffer {
+    const {sequence, hasControlEvents} = this.subscription;
+    return hasControlEvents
+      ? buffer.push({sequence}, name, String(sequence))
+      : buffer.comment(name).dispatch();
   }
 
   private writeBuffer(buffer: EventBuffer): void {

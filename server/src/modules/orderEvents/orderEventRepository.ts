@@ -5,6 +5,7 @@ import {groupBy} from '@dueback/domain/collections';
 import type {BusinessContext, BusinessScope} from '../../context';
 import type {Database} from '../../database/connection';
 import {incrementCounter} from '../../database/counters';
+import type {Tables} from '../../database/tables';
 import {mapUserRows, selectUsers} from '../users/userRepository';
 
 /** A position in one location's events. */
@@ -12,6 +13,15 @@ export interface EventCursor {
   businessId: string;
   locationId: string;
   sequence: number;
+}
+
+/** Clients never receive a `stock_changed` event: they see the sequence advance, and refetch. */
+export type StoredEvent = Pick<Tables['orderEvents'], keyof OrderEvent>;
+
+export function isOrderEvent<Event extends StoredEvent>(
+  event: Event,
+): event is Event & OrderEvent {
+  return event.type !== 'stock_changed';
 }
 
 function getCounterName(locationId: string): string {
@@ -22,7 +32,7 @@ function getCounterName(locationId: string): string {
 export async function insertOrderEvent(
   transaction: BusinessContext,
   locationId: string,
-  event: Omit<OrderEvent, 'sequence'>,
+  event: Omit<StoredEvent, 'sequence'>,
 ): Promise<void> {
   const sequence = await incrementCounter(
     transaction,
@@ -58,7 +68,7 @@ export async function getLatestSequence(
 export function findEventsAfter(
   database: Database,
   cursors: readonly EventCursor[],
-): Promise<(OrderEvent & {locationId: string})[]> {
+): Promise<(StoredEvent & {locationId: string})[]> {
   return database
     .selectFrom('orderEvents')
     .select(['orderId', 'locationId', 'sequence', 'type'])

@@ -10,7 +10,11 @@ import type {Request, Response} from 'express';
 import type {StaffContext} from '../../context';
 import type {SessionContext} from '../auth/authService';
 import {requireLocation} from '../locations/locationService';
-import {findEventsAfter, getLatestSequence} from './orderEventRepository';
+import {
+  findEventsAfter,
+  getLatestSequence,
+  isOrderEvent,
+} from './orderEventRepository';
 import {OrderStream} from './OrderStream';
 
 const MAX_REPLAYED_EVENT_COUNT = 1000;
@@ -33,7 +37,10 @@ export async function listOrderEvents(
   const data = await findEventsAfter(database, [
     {businessId, locationId, sequence},
   ]);
-  return {data, sequence: data.at(-1)?.sequence ?? latestSequence};
+  return {
+    data: data.filter(isOrderEvent),
+    sequence: data.at(-1)?.sequence ?? latestSequence,
+  };
 }
 
 /** Sends the events after `Last-Event-ID` or `afterSequence`, then registers the stream for new ones. */

@@ -15,7 +15,14 @@ let storefront;
 
 beforeEach(async () => {
   store = await createStore(server.apiUrl);
-  item = await store.createItem({sku: 'BIKE'});
+  // Stock that is created with its item takes no sequence number.
+  item = await store.api.post('/items', {
+    categoryId: store.category.id,
+    name: 'City bike',
+    sku: 'BIKE',
+    stock: [{locationId: store.location.id, units: 3}],
+    priceTiers: [{unit: 'day', amount: 2000}],
+  });
   storefront = await createStorefront(store, item);
 });
 

@@ -38,7 +38,7 @@ const ASCENDING_FILTERS: (OrderStatusFilter | undefined)[] = [
 ];
 
 /** The SQL form of `getOrderTab`, on indexed columns. */
-function buildStatusCondition(
+export function buildStatusCondition(
   statusFilter: OrderStatusFilter | undefined,
   now: Date,
 ): RawBuilder<SqlBool> {
@@ -104,7 +104,7 @@ async function buildSearchCondition(
   );
 }
 
-async function selectSummaryPage(
+export async function selectSummaryPage(
   {database, businessId}: BusinessScope,
   conditions: Expression<SqlBool>[],
   pageQuery: PageQuery,

@@ -8,6 +8,7 @@ import {listNewlyShortOrderIds} from '@dueback/domain/availability/stockChanges'
 import {formatCount} from '@dueback/domain/text';
 
 import type {BusinessContext} from '../../context';
+import {insertOrderEvent} from '../orderEvents/orderEventRepository';
 import {selectOrderReferencePage} from '../planning/orderReferenceRepository';
 import {lockItemStock} from './availabilityService';
 import {lockOrCreateStockRows, markStockReduced} from './stockRepository';
@@ -84,5 +85,9 @@ export async function changeStock(
     ) {
       await markStockReduced(transaction, locationId, change.itemId, now);
     }
+    await insertOrderEvent(transaction, locationId, {
+      type: 'stock_changed',
+      orderId: null,
+    });
   }
 }
