@@ -4,12 +4,12 @@ import type {
   CreateStockedItemInput,
   Item,
   ItemListQuery,
-  SetStockInput,
   SetupProgress,
   UpdateCategoryInput,
   UpdateItemInput,
 } from '@dueback/domain/api/catalogue';
 import type {Page} from '@dueback/domain/api/pagination';
+import type {ChangeStockInput} from '@dueback/domain/api/stockChanges';
 
 import type {PickedFile} from '../device/DeviceServices';
 import {api, ORDER_CHANGE_TAGS} from './api';
@@ -20,7 +20,7 @@ export type ItemFilter = Pick<
   'search' | 'categoryId' | 'active'
 >;
 
-const ITEM_CHANGE_TAGS = ['Item', ...ORDER_CHANGE_TAGS] as const;
+export const ITEM_CHANGE_TAGS = ['Item', ...ORDER_CHANGE_TAGS] as const;
 
 export const catalogueAdminApi = api.injectEndpoints({
   endpoints: build => ({
@@ -56,7 +56,7 @@ export const catalogueAdminApi = api.injectEndpoints({
       query: id => ({url: `/items/${id}`, method: 'DELETE'}),
       invalidatesTags: ITEM_CHANGE_TAGS,
     }),
-    setItemStock: build.mutation<Item, {id: string} & SetStockInput>({
+    setItemStock: build.mutation<Item, {id: string} & ChangeStockInput>({
       query: ({id, ...body}) => ({
         url: `/items/${id}/stock`,
         method: 'PUT',

@@ -134,6 +134,29 @@ describe('an edited item', () => {
     expect(apiStub.getRequests('PATCH /items/item-1')).toEqual([]);
   });
 
+  it.each([
+    ['Save anyway', [undefined, true]],
+    ['Go back', [undefined]],
+  ])('answers a shortage warning with %s', async (label, expectedFlags) => {
+    const {apiStub} = await renderCatalogue();
+    apiStub.stubRoute(
+      'PUT /items/item-1/stock',
+      new ApiError('shortage_unconfirmed', 'This leaves 1 order short: #1001.'),
+      ADMIN_ITEM,
+    );
+    await pressButton(/^City bike/);
+    await enterText('Lakeside', '6');
+    await pressButton('Save');
+
+    await pressButton(label);
+
+    expect(
+      apiStub
+        .getRequests('PUT /items/item-1/stock')
+        .map(({body}) => body.confirmShortage),
+    ).toEqual(expectedFlags);
+  });
+
   it('sends a name that is changed back after a partial failure', async () => {
     const {apiStub} = await renderCatalogue({
       'PUT /items/item-1/stock': SERVER_ERROR,

@@ -4,6 +4,7 @@ import type {RentalPeriod} from '@dueback/domain/time/rentalPeriod';
 
 import {useConfirm} from '../../context/ConfirmContext';
 import {useCatalogue} from '../../hooks/useCatalogue';
+import {useNow} from '../../hooks/useNow';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCartActions} from './cartHooks';
 
@@ -17,6 +18,7 @@ interface RentalRequest {
 export function useStartRental(): (request: RentalRequest) => Promise<void> {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
+  const now = useNow();
   const cartActions = useCartActions();
   const {items} = useCatalogue();
 
@@ -44,7 +46,9 @@ export function useStartRental(): (request: RentalRequest) => Promise<void> {
     if (rentalPeriod) {
       cartActions.updateCart({
         periodSelection: {
-          startAt: rentalPeriod.startAt,
+          // A start that has arrived follows the clock until Checkout.
+          startAt:
+            new Date(rentalPeriod.startAt) > now ? rentalPeriod.startAt : null,
           end: rentalPeriod.endAt,
           isPastStartConfirmed: false,
         },

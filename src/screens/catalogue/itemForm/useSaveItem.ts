@@ -4,6 +4,7 @@ import {useRef, useState} from 'react';
 
 import {pickChangedFields} from '../../../components/form/pickChangedFields';
 import type {PickedFile} from '../../../device/DeviceServices';
+import {useShortageConfirmation} from '../../../hooks/useShortageConfirmation';
 import {
   useCreateItemMutation,
   useSetItemStockMutation,
@@ -31,6 +32,7 @@ export function useSaveItem(
   const [createItem] = useCreateItemMutation();
   const [updateItem] = useUpdateItemMutation();
   const [setItemStock] = useSetItemStockMutation();
+  const sendStockChange = useShortageConfirmation();
   const [uploadItemPhoto] = useUploadItemPhotoMutation();
   const [storedItem, setStoredItem] = useState(item);
   const storedValuesRef = useRef<StoredValues>(initialValues);
@@ -63,7 +65,15 @@ export function useSaveItem(
       (entry, index) => entry.units !== storedStock[index]?.units,
     );
     if (changedStock.length > 0) {
-      await setItemStock({id, stock: changedStock}).unwrap();
+      const isSent = await sendStockChange('Save anyway', confirmation =>
+        setItemStock({id, stock: changedStock, ...confirmation}),
+      );
+      if (!isSent) {
+        throw new ApiError(
+          'shortage_unconfirmed',
+          'The stock was not changed.',
+        );
+      }
       storedValuesRef.current = {...fields, stock};
     }
   }

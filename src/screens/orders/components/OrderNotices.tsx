@@ -2,6 +2,7 @@ import {UnknownOutcomeNotice} from '../../merchantAccount/UnknownOutcomeNotice';
 import {Notice} from '../../../components/Notice';
 import type {Order} from '@dueback/domain/api/orders';
 import type {ReactElement} from 'react';
+import {ShortageNotices} from '../../shortages/ShortageNotices';
 import {RefundProgress} from './RefundProgress';
 import {findPendingPaymentTender} from '@dueback/domain/orders/status';
 
@@ -16,13 +17,7 @@ export function OrderNotices({order}: {order: Order}): ReactElement {
         />
       )}
       <RefundProgress order={order} />
-      {order.shortages.map(({itemId, shortQty}) => (
-        <Notice
-          key={itemId}
-          tone="warning"
-          message={`Short ${shortQty} × ${order.lines.find(line => line.itemId === itemId)?.name} for these dates.`}
-        />
-      ))}
+      <ShortageNotices order={order} />
       {order.warnings.map(warning => (
         <Notice key={warning} tone="warning" message={warning} />
       ))}

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 
 import {ListRow} from '../../../components/ListRow';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {formatOrderTitle} from '../formatOrderTitle';
 import {OrderBadges} from './OrderBadges';
 
 interface OrderRowProps {
@@ -23,7 +24,7 @@ export function OrderRow({
       : `From ${formatDateTime(order.startAt)}`;
   return (
     <ListRow
-      title={`#${order.number} · ${order.customer?.name ?? 'Walk-in'}`}
+      title={formatOrderTitle(order.number, order.customer?.name)}
       subtitle={`${timeText}\n${order.lineSummary}`}
       value={formatMoney(order.total)}
       isSelected={isSelected}

@@ -16,6 +16,7 @@ import {useAddToCart} from '../useAddToCart';
 import {getAvailableUnits} from '../useAvailableUnits';
 import {useFilteredItems} from '../useFilteredItems';
 import type {RegisterData} from '../useRegisterData';
+import {useSoldOutAlternatives} from '../useSoldOutAlternatives';
 import {ItemTile, TILE_HEIGHT} from './ItemTile';
 import {RegisterSearch} from './RegisterSearch';
 
@@ -46,6 +47,10 @@ export function ItemBrowser({
   const gridItems = useDeferredValue(items);
   // Each filter gets a new list, because FlashList throws when a row that it has just dropped reports its size.
   const gridKey = useDeferredValue(`${categoryId}:${search}`);
+  const {getAlternatives, onViewableItemsChanged} = useSoldOutAlternatives(
+    data,
+    gridItems,
+  );
 
   function selectCategory(id: string | null): void {
     setSearch('');
@@ -92,6 +97,7 @@ export function ItemBrowser({
           hasPrice(priceTiers) ? calculateUnitPrice(priceTiers, duration) : null
         }
         availableUnits={getAvailableUnits(availability.unitsByItem, item.id)}
+        alternatives={getAlternatives(item.id)}
         isCountLoading={availability.isLoading}
         onAdd={addToCart}
       />
@@ -130,6 +136,7 @@ export function ItemBrowser({
         columnCount={columnCount}
         skeletonRowHeight={TILE_HEIGHT}
         bottomPadding={bottomPadding}
+        onViewableItemsChanged={onViewableItemsChanged}
       />
     </>
   );

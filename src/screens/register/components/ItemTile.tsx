@@ -1,4 +1,5 @@
 import type {CategoryIcon, Item} from '@dueback/domain/api/catalogue';
+import type {ItemAlternatives} from '@dueback/domain/api/planning';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Animated, {
@@ -19,8 +20,10 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {createStyleHook} from '../../../theme/createStyleHook';
 import {radii, spacing} from '../../../theme/theme';
 import {AvailabilityBadge, describeAvailability} from './AvailabilityBadge';
+import {SoldOutHints} from './SoldOutHints';
 
 export const TILE_HEIGHT = 170;
+const TILE_PADDING = 10;
 const IMAGE_HEIGHT = 66;
 const PRESSED_SCALE = 0.96;
 const PRESS_SPRING = {duration: 160};
@@ -32,6 +35,8 @@ interface ItemTileProps {
   unitPrice: number | null;
   /** Before the cart's units are subtracted. Undefined while the count is unknown. */
   availableUnits: number | undefined;
+  /** Set while the item is sold out but free at another time or location. */
+  alternatives?: ItemAlternatives;
   isCountLoading: boolean;
   onAdd(item: Item): void;
 }
@@ -41,6 +46,7 @@ function ItemTileView({
   icon,
   unitPrice,
   availableUnits,
+  alternatives,
   isCountLoading,
   onAdd,
 }: ItemTileProps): ReactElement {
@@ -77,7 +83,11 @@ function ItemTileView({
           photoUrl={item.photoUrl}
           icon={icon}
           size={IMAGE_HEIGHT}
-          style={[styles.image, isBlocked && styles.blockedImage]}
+          style={[
+            styles.image,
+            isBlocked && styles.blockedImage,
+            alternatives && styles.coveredImage,
+          ]}
         />
         <Text
           variant="strong"
@@ -109,6 +119,10 @@ function ItemTileView({
           </View>
         )}
       </Touchable>
+      {/* Outside the button, whose label would hide it from screen readers. */}
+      {alternatives && (
+        <SoldOutHints alternatives={alternatives} style={styles.hints} />
+      )}
     </Animated.View>
   );
 }
@@ -121,7 +135,7 @@ const useStyles = createStyleHook(({colors, tints}) => ({
   tile: {
     flexGrow: 1,
     gap: spacing.xs,
-    padding: 10,
+    padding: TILE_PADDING,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.tile,
@@ -132,6 +146,14 @@ const useStyles = createStyleHook(({colors, tints}) => ({
   selected: {borderColor: colors.accent},
   image: {width: '100%', marginBottom: spacing.xs},
   blockedImage: {opacity: 0.35, backgroundColor: tints.neutral},
+  coveredImage: {opacity: 0},
+  hints: {
+    position: 'absolute',
+    top: TILE_PADDING,
+    left: TILE_PADDING,
+    right: TILE_PADDING,
+    height: IMAGE_HEIGHT,
+  },
   name: {flexGrow: 1},
   quantity: {
     position: 'absolute',
