@@ -6,16 +6,22 @@ import {createInterface} from 'node:readline';
 const ARGUMENTS_BY_ENTRY = {
   built: ['server/dist/main.js'],
   source: ['--import', 'tsx', 'server/src/main.ts'],
+  simulation: [
+    '--import',
+    'tsx',
+    'dev/simulation/infrastructure/serverMain.ts',
+  ],
 };
 
 export interface ServerProcess {
   apiUrl: string;
   pid: number | undefined;
   logLines: string[];
+  hasExited(): boolean;
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-/** Runs the production entry point in a child process, and resolves once it listens. */
+/** Runs the server in a child process, and resolves once it listens. */
 export async function startServerProcess(
   environment: Record<string, string>,
   entry: keyof typeof ARGUMENTS_BY_ENTRY,
@@ -43,6 +49,7 @@ export async function startServerProcess(
     apiUrl: `http://127.0.0.1:${port}`,
     pid: child.pid,
     logLines,
+    hasExited: () => child.exitCode !== null || child.signalCode !== null,
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       await exit;

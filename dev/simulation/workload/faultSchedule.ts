@@ -1,0 +1,54 @@
+import type {Random} from '../../random';
+import {incrementCounter} from '../counters';
+import {SERVER_COUNT} from '../infrastructure/serverCluster';
+import type {System} from '../infrastructure/system';
+
+export const OPERATIONS_PER_ROUND = 100;
+const ROUNDS_PER_SERVER_KILL = 5;
+const ROUNDS_PER_CONNECTION_CUT = 2;
+/** Later in a round, too few requests are in flight for a fault to interrupt. */
+const MAX_OPERATION_OFFSET = 70;
+
+export interface ScheduledFault {
+  /** The fault is due once this many operations have started. */
+  operationIndex: number;
+  inject(): Promise<void> | void;
+}
+
+/** Returns the process and database faults of one round, earliest first. */
+export function scheduleFaults(
+  {cluster, proxy, faultCounts}: System,
+  random: Random,
+  roundIndex: number,
+): ScheduledFault[] {
+  function cutCommit(): void {
+    proxy.cutNextCommit(() =>
+      incrementCounter(faultCounts, 'database_commit_cut'),
+    );
+  }
+  function cutConnections(): void {
+    incrementCounter(faultCounts, 'database_connections_cut');
+    proxy.cutConnections();
+  }
+  function killServer(): Promise<void> {
+    incrementCounter(faultCounts, 'server_kill');
+    return cluster.killAndReplaceServer(
+      random.pickInteger(0, SERVER_COUNT - 1),
+    );
+  }
+
+  const injectors = [
+    cutCommit,
+    cutCommit,
+    ...(roundIndex % ROUNDS_PER_CONNECTION_CUT === 0 ? [cutConnections] : []),
+    ...(roundIndex % ROUNDS_PER_SERVER_KILL === 1 ? [killServer] : []),
+  ];
+  return injectors
+    .map(inject => ({
+      inject,
+      operationIndex:
+        roundIndex * OPERATIONS_PER_ROUND +
+        random.pickInteger(1, MAX_OPERATION_OFFSET),
+    }))
+    .sort((left, right) => left.operationIndex - right.operationIndex);
+}
