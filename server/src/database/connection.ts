@@ -4,6 +4,7 @@ import mysql, {type Pool} from 'mysql2';
 import type {Tables} from './tables';
 
 const CONNECTION_LIMIT = 20;
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 export type Database = Kysely<Tables>;
 
@@ -15,6 +16,10 @@ export function createPool(databaseUrl: string): Pool {
     timezone: 'Z',
     decimalNumbers: true,
     dateStrings: ['DATE'],
+    // Without TLS, MySQL 8 authenticates with a key that it sends unsigned, which is safe only on this host.
+    allowPublicKeyRetrieval: LOOPBACK_HOSTS.includes(
+      new URL(databaseUrl).hostname,
+    ),
   });
 }
 
