@@ -12,6 +12,7 @@ import {
   type AddButtonProps,
 } from './AddButton';
 import {EmptyState, type EmptyStateProps, ErrorState} from './EmptyState';
+import {ListCell} from './ListCell';
 import {Notice} from './Notice';
 import type {QueryStatus} from './QueryState';
 import {SkeletonList} from './Skeleton';
@@ -93,6 +94,7 @@ export function List<Item>({
           data={items}
           numColumns={columnCount}
           keyExtractor={getKey}
+          CellRendererComponent={ListCell}
           renderItem={({item}) => (
             <View style={[styles.cell, {paddingBottom: rowGap}]}>
               {renderItem(item)}
