@@ -24,6 +24,7 @@ import {
   type Theme,
   typography,
 } from '../theme/theme';
+import {useInputFocus} from './inputFocus';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   /** Read by screen readers. */
@@ -52,7 +53,7 @@ export function Input({
 }: InputProps): ReactElement {
   const {colors, isDark} = useTheme();
   const styles = useStyles();
-  const [isFocused, setIsFocused] = useState(false);
+  const {isFocused, setIsFocused} = useInputFocus();
 
   // Inside an `Overlay`, `value` arrives one commit after the keystroke, which would move the caret.
   const [pendingText, setPendingText] = useState<string | null>(null);

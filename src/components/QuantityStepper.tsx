@@ -5,6 +5,7 @@ import {TextInput, View} from 'react-native';
 import {createStyleHook} from '../theme/createStyleHook';
 import {fonts, radii, sizes, typography} from '../theme/theme';
 import {IconButton} from './IconButton';
+import {useInputFocus} from './inputFocus';
 
 interface QuantityStepperProps {
   /** What is counted, such as an item's name, for screen readers. */
@@ -15,7 +16,7 @@ interface QuantityStepperProps {
   max?: number;
 }
 
-/** The number can also be typed. One outside the range is clamped when the input loses focus. */
+/** The number can also be typed. One above `max` is clamped at once, because pressing a button does not blur the input. */
 export function QuantityStepper({
   label,
   value,
@@ -24,6 +25,7 @@ export function QuantityStepper({
   max = MAX_QUANTITY,
 }: QuantityStepperProps): ReactElement {
   const styles = useStyles();
+  const {setIsFocused} = useInputFocus();
   const [draftText, setDraftText] = useState<string | null>(null);
 
   function commitQuantity(quantity: number): void {
@@ -44,9 +46,16 @@ export function QuantityStepper({
     setDraftText(text);
     // 0 waits for the blur, because it can remove the row that holds this input.
     const quantity = Number(text);
-    if (quantity >= Math.max(min, 1) && quantity <= max) {
+    if (quantity > max) {
+      commitQuantity(quantity);
+    } else if (quantity >= Math.max(min, 1)) {
       onChange(quantity);
     }
+  }
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    commitQuantity(draftText ? Number(draftText) : value);
   }
 
   return (
@@ -66,7 +75,8 @@ export function QuantityStepper({
         maxLength={String(MAX_QUANTITY).length}
         value={draftText ?? String(value)}
         onChangeText={handleChangeText}
-        onBlur={() => commitQuantity(draftText ? Number(draftText) : value)}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
         style={styles.input}
       />
       <IconButton

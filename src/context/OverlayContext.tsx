@@ -35,6 +35,10 @@ export function OverlayProvider({children}: PropsWithChildren): ReactElement {
   );
 }
 
+export function useHasOverlay(): boolean {
+  return useContext(OverlaysContext).size > 0;
+}
+
 /** Draws the overlays above `children`. Only the top layer is exposed to screen readers. */
 export function OverlayHost({children}: PropsWithChildren): ReactElement {
   const overlays = useContext(OverlaysContext);

@@ -23,3 +23,9 @@ export async function openManageTab(page, name) {
   await openDrawerScreen(page, 'Manage');
   await page.getByRole('tab', {name}).click();
 }
+
+/** Types `code` as a keyboard-style scanner does, with no field focused by hand. */
+export async function scanCode(page, code) {
+  await page.getByLabel('Scanner input').and(page.locator(':focus')).waitFor();
+  await page.keyboard.type(`${code}\n`);
+}

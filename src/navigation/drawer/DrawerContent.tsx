@@ -3,7 +3,7 @@ import {
   getDrawerStatusFromState,
 } from '@react-navigation/drawer';
 import type {ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, View, Keyboard} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button} from '../../components/Button';
@@ -28,6 +28,7 @@ export function DrawerContent({
   const signOut = useSignOut();
 
   function showScreen(routeName: string): void {
+    Keyboard.dismiss();
     navigation.navigate(routeName);
     navigation.closeDrawer();
   }
@@ -45,6 +46,7 @@ export function DrawerContent({
           {paddingLeft: insets.left, paddingBottom: insets.bottom},
         ]}>
         <ScrollView
+          keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           contentContainerStyle={[styles.rows, isRail && styles.railRows]}>
           {state.routes.map((route, index) => (

@@ -1,3 +1,4 @@
+import {KeyboardScanner} from '../../../components/scanning/KeyboardScanner';
 import {Column} from '../../../components/Stack';
 import {Notice} from '../../../components/Notice';
 import type {OrderSearch} from '../useOrderSearch';
@@ -19,6 +20,7 @@ export function OrderSearchField({
         onSubmit={search.submitCode}
         trailing={<ScanButton onScan={search.submitCode} />}
       />
+      <KeyboardScanner onScan={search.submitCode} />
       <Notice
         icon="barcode-outline"
         message={search.item && `Orders with ${search.item.name}`}

@@ -1,6 +1,7 @@
 import type {Item} from '@dueback/domain/api/catalogue';
 import type {ReactElement} from 'react';
 
+import {KeyboardScanner} from '../../../components/scanning/KeyboardScanner';
 import {ScanButton} from '../../../components/scanning/ScanButton';
 import {
   findItemBySku,
@@ -64,17 +65,20 @@ export function RegisterSearch({
   }
 
   return (
-    <SearchField
-      placeholder="Search name or SKU"
-      value={search}
-      onChangeText={onChangeSearch}
-      onSubmit={handleSubmit}
-      trailing={
-        <ScanButton
-          onScan={handleScan}
-          shouldStayOpen={code => parseReceiptBarcode(code) === null}
-        />
-      }
-    />
+    <>
+      <SearchField
+        placeholder="Search name or SKU"
+        value={search}
+        onChangeText={onChangeSearch}
+        onSubmit={handleSubmit}
+        trailing={
+          <ScanButton
+            onScan={handleScan}
+            shouldStayOpen={code => parseReceiptBarcode(code) === null}
+          />
+        }
+      />
+      <KeyboardScanner onScan={handleScan} />
+    </>
   );
 }
