@@ -3,7 +3,7 @@ import {
   type DrawerContentComponentProps,
   type DrawerHeaderProps,
 } from '@react-navigation/drawer';
-import type {ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useTheme} from '../context/ThemeContext';
@@ -23,6 +23,7 @@ import {TodayScreen} from '../screens/today/TodayScreen';
 import {sizes} from '../theme/theme';
 import {DrawerContent} from './drawer/DrawerContent';
 import {DRAWER_ITEMS} from './drawer/drawerItems';
+import {PausableScreen} from './drawer/PausableScreen';
 import {Header} from './header/Header';
 import {ManageTabs} from './ManageTabs';
 import type {DrawerParamList, DrawerRouteName} from './routes';
@@ -46,6 +47,10 @@ function renderHeader({
 
 function renderDrawerContent(props: DrawerContentComponentProps): ReactElement {
   return <DrawerContent {...props} />;
+}
+
+function renderPausableScreen({children}: PropsWithChildren): ReactElement {
+  return <PausableScreen>{children}</PausableScreen>;
 }
 
 export function MainDrawer(): ReactElement {
@@ -73,7 +78,7 @@ export function MainDrawer(): ReactElement {
       <Drawer.Group navigationKey={locationId ?? 'none'}>
         <Drawer.Screen name="Register" component={HomeScreen} />
         {locationId !== null && (
-          <>
+          <Drawer.Group screenLayout={renderPausableScreen}>
             <Drawer.Screen name="Orders" component={OrdersScreen} />
             <Drawer.Screen name="Returns" component={ReturnsScreen} />
             <Drawer.Screen name="Today" component={TodayScreen} />
@@ -83,7 +88,7 @@ export function MainDrawer(): ReactElement {
             {isAdmin && (
               <Drawer.Screen name="Reports" component={ReportsScreen} />
             )}
-          </>
+          </Drawer.Group>
         )}
       </Drawer.Group>
       {isAdmin && <Drawer.Screen name="Manage" component={ManageTabs} />}
