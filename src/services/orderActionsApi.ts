@@ -13,7 +13,11 @@ import type {
 import type {Order} from '@dueback/domain/api/orders';
 
 import {api} from './api';
-import {ORDER_MUTATION_OPTIONS, type OrderRequest} from './ordersApi';
+import {
+  ORDER_MUTATION_OPTIONS,
+  type OrderRequest,
+  type VersionedOrderRequest,
+} from './ordersApi';
 
 const orderActionsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -44,19 +48,21 @@ const orderActionsApi = api.injectEndpoints({
       }),
       ...ORDER_MUTATION_OPTIONS,
     }),
-    handOverOrder: build.mutation<Order, OrderRequest>({
-      query: ({orderId}) => ({
+    handOverOrder: build.mutation<Order, VersionedOrderRequest>({
+      query: ({orderId, orderVersion}) => ({
         url: `/orders/${orderId}/handover`,
         method: 'POST',
         isIdempotent: true,
+        idempotencyScope: orderVersion,
       }),
       ...ORDER_MUTATION_OPTIONS,
     }),
-    undoHandover: build.mutation<Order, OrderRequest>({
-      query: ({orderId}) => ({
+    undoHandover: build.mutation<Order, VersionedOrderRequest>({
+      query: ({orderId, orderVersion}) => ({
         url: `/orders/${orderId}/undo-handover`,
         method: 'POST',
         isIdempotent: true,
+        idempotencyScope: orderVersion,
       }),
       ...ORDER_MUTATION_OPTIONS,
     }),
@@ -69,12 +75,13 @@ const orderActionsApi = api.injectEndpoints({
       }),
       ...ORDER_MUTATION_OPTIONS,
     }),
-    checkInOrder: build.mutation<Order, OrderRequest & CheckinInput>({
-      query: ({orderId, ...body}) => ({
+    checkInOrder: build.mutation<Order, VersionedOrderRequest & CheckinInput>({
+      query: ({orderId, orderVersion, ...body}) => ({
         url: `/orders/${orderId}/checkin`,
         method: 'POST',
         body,
         isIdempotent: true,
+        idempotencyScope: orderVersion,
       }),
       ...ORDER_MUTATION_OPTIONS,
     }),
@@ -96,11 +103,12 @@ const orderActionsApi = api.injectEndpoints({
       }),
       ...ORDER_MUTATION_OPTIONS,
     }),
-    refundMoneyOwed: build.mutation<Order, OrderRequest>({
-      query: ({orderId}) => ({
+    refundMoneyOwed: build.mutation<Order, VersionedOrderRequest>({
+      query: ({orderId, orderVersion}) => ({
         url: `/orders/${orderId}/refund-owed`,
         method: 'POST',
         isIdempotent: true,
+        idempotencyScope: orderVersion,
       }),
       ...ORDER_MUTATION_OPTIONS,
     }),

@@ -16,6 +16,11 @@ import {api, ORDER_CHANGE_TAGS} from './api';
 import {createPagedQuery, type PageCursor} from './pagination';
 
 export type OrderRequest = {orderId: string};
+/**
+ * For an action whose control disappears once the order shows its effect. An equal
+ * request at a later `orderVersion` is a new action, even if the earlier reply was lost.
+ */
+export type VersionedOrderRequest = OrderRequest & {orderVersion: number};
 export type OrderListFilter = Omit<OrderListQuery, 'limit' | 'cursor'>;
 
 interface OrderMutationLifecycle {

@@ -5,18 +5,22 @@ import type {
 import type {Order} from '@dueback/domain/api/orders';
 
 import {api} from './api';
-import {ORDER_MUTATION_OPTIONS} from './ordersApi';
+import {ORDER_MUTATION_OPTIONS, type VersionedOrderRequest} from './ordersApi';
 
 type PaymentRequest = {paymentId: string};
 
 const paymentsApi = api.injectEndpoints({
   endpoints: build => ({
-    createPayment: build.mutation<Order, CreatePaymentInput>({
-      query: body => ({
+    createPayment: build.mutation<
+      Order,
+      VersionedOrderRequest & CreatePaymentInput
+    >({
+      query: ({orderVersion, ...body}) => ({
         url: '/payments',
         method: 'POST',
         body,
         isIdempotent: true,
+        idempotencyScope: orderVersion,
       }),
       ...ORDER_MUTATION_OPTIONS,
     }),

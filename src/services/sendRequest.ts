@@ -27,6 +27,8 @@ export interface ApiRequest {
   isPublic?: boolean;
   /** Sends an `Idempotency-Key`, which an equal request reuses until the server gives a definite answer. */
   isIdempotent?: boolean;
+  /** Equal requests share a key only within one scope. It is not sent. */
+  idempotencyScope?: number;
 }
 
 type Headers = Record<string, string>;
@@ -122,8 +124,14 @@ async function sendIdempotent(
   request: ApiRequest,
 ): Promise<AxiosResponse> {
   const {idempotencyKeyStore, deviceServices} = services;
-  const {method, url, params, body} = request;
-  const key = await idempotencyKeyStore.acquireKey([method, url, params, body]);
+  const {method, url, params, body, idempotencyScope} = request;
+  const key = await idempotencyKeyStore.acquireKey([
+    method,
+    url,
+    params,
+    body,
+    idempotencyScope,
+  ]);
 
   // A storage failure must not hide the server's answer.
   const releaseKey = (): Promise<void> =>

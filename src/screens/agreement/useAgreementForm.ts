@@ -54,7 +54,10 @@ export function useAgreementForm(
   const handover = useAsyncAction(
     async () => {
       setHandoverErrorMessage(null);
-      await handOverOrder({orderId: order.id}).unwrap();
+      await handOverOrder({
+        orderId: order.id,
+        orderVersion: order.version,
+      }).unwrap();
       toast.showSuccess(`Order #${order.number} checked out`);
       guard.disable();
       navigation.goBack();

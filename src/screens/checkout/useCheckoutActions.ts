@@ -52,7 +52,9 @@ export function useCheckoutActions(
 
   return {
     takePayment: input =>
-      run(() => createPayment({orderId, ...input}).unwrap()),
+      run(() =>
+        createPayment({orderId, orderVersion: version, ...input}).unwrap(),
+      ),
     confirmOrder: () => run(() => confirmOrder({orderId}).unwrap()),
     deferPayment: customerId => run(() => deferPayment(customerId)),
     removeCoupon: () =>

@@ -20,11 +20,8 @@ interface Handover {
   sheet: ReactNode;
 }
 
-/**
- * Hands `order` over, or opens the screen for what is missing: a payment or a
- * signature. `onHandedOver` is called only when no other screen was needed.
- */
-export function useHandover(order: Order, onHandedOver?: () => void): Handover {
+/** Hands `order` over, or opens the screen for what is missing: a payment or a signature. */
+export function useHandover(order: Order): Handover {
   const navigation = useAppNavigation();
   const toast = useToast();
   const now = useNow();
@@ -50,9 +47,8 @@ export function useHandover(order: Order, onHandedOver?: () => void): Handover {
       navigation.navigate('Checkout', {orderId});
       return;
     }
-    await handOverOrder({orderId}).unwrap();
+    await handOverOrder({orderId, orderVersion: version}).unwrap();
     toast.showSuccess(`Order #${order.number} checked out`);
-    onHandedOver?.();
   }, handleError);
 
   return {

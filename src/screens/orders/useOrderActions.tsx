@@ -62,7 +62,7 @@ export function useOrderActions(order: Order): OrderActionRunner {
       confirmLabel: 'Undo check-out',
     });
     if (isConfirmed) {
-      await undoHandover({orderId}).unwrap();
+      await undoHandover({orderId, orderVersion: version}).unwrap();
       toast.showSuccess('Check-out undone');
     }
   });

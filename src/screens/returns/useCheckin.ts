@@ -90,7 +90,11 @@ export function useCheckin(order: Order): Checkin {
     async () => {
       if (request && settlement) {
         // An omitted `lateFee` would be recalculated, and could exceed the one on screen.
-        await checkInOrder({...request, lateFee: settlement.lateFee}).unwrap();
+        await checkInOrder({
+          ...request,
+          orderVersion: order.version,
+          lateFee: settlement.lateFee,
+        }).unwrap();
       }
     },
     error => setSubmitErrorMessage(getErrorMessage(error)),

@@ -28,7 +28,13 @@ function RefundDue({order, onRefunded}: RefundDueProps): ReactElement {
     refundMoneyOwed(order, context),
   ).error;
   const refund = useAsyncAction(async () =>
-    onRefunded(order, await sendRefund({orderId: order.id}).unwrap()),
+    onRefunded(
+      order,
+      await sendRefund({
+        orderId: order.id,
+        orderVersion: order.version,
+      }).unwrap(),
+    ),
   );
   const lastRefund = order.tenders
     .filter(tender => tender.type === 'refund')
