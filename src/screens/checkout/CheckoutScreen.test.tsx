@@ -1,5 +1,5 @@
 import {ApiError} from '@dueback/domain/api/errors';
-import {approveTender} from '@dueback/domain/orders/settlement';
+import {approveTender, failTender} from '@dueback/domain/orders/settlement';
 import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {
@@ -117,6 +117,25 @@ describe('card', () => {
     await pressButton('Cancel payment');
 
     expect(apiStub.getRequests(CANCEL_ROUTE)).toEqual([]);
+  });
+
+  it('records no cash for a tap that lands just after a decline', async () => {
+    const {apiStub} = await renderCheckout(PENDING_ORDER);
+    apiStub.stubRoute(
+      'GET /orders/order-1',
+      presentCounterOrder(
+        failTender(
+          PENDING_ORDER,
+          PENDING_ORDER.tenders[0].id,
+          {failureReason: 'Card expired'},
+          createContext(),
+        ),
+      ),
+    );
+
+    await pressButton('Exact cash');
+
+    expect(apiStub.getRequests('POST /payments')).toEqual([]);
   });
 
   it('opens the receipt when a poll finds the approval', async () => {

@@ -82,7 +82,10 @@ function Checkout({order}: {order: Order}): ReactElement {
   }
 
   return (
-    <CheckoutLayout order={order} heading={<AmountDue order={order} />}>
+    <CheckoutLayout
+      order={order}
+      heading={<AmountDue order={order} />}
+      stepKey={acknowledgedTenderId}>
       <UnknownOutcomeNotice order={order} />
       {renderControls()}
     </CheckoutLayout>

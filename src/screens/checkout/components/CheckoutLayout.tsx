@@ -34,17 +34,22 @@ interface CheckoutLayoutProps extends PropsWithChildren {
   order: Order;
   /** Heads the order's pane on a wide screen, and the whole screen on a narrow one. */
   heading: ReactNode;
+  /** Changes when `children` replaces its controls without a change to `order`. */
+  stepKey?: string;
 }
 
 /** The layout of Checkout and Receipt: the order beside the controls, or below them. */
 export function CheckoutLayout({
   order,
   heading,
+  stepKey,
   children,
 }: CheckoutLayoutProps): ReactElement {
   const {isWide} = useResponsive();
+  const tenderStatuses = order.tenders.map(({status}) => status);
   const controls = (
-    <DoubleTapGuard contentKey={`${order.status}:${order.tenders.length}`}>
+    <DoubleTapGuard
+      contentKey={[stepKey, order.status, ...tenderStatuses].join()}>
       {children}
     </DoubleTapGuard>
   );
