@@ -1,3 +1,4 @@
+import {getAvailableUnits} from '../screens/register/useAvailableUnits';
 import {filterOptions} from './options';
 import {Badge} from './Badge';
 import {CatalogueItemImage} from './CatalogueItemImage';
@@ -49,7 +50,7 @@ export function ItemPickerSheet({
   );
 
   function renderItem(item: Item): ReactElement {
-    const availableUnits = availableUnitsByItem?.[item.id];
+    const availableUnits = getAvailableUnits(availableUnitsByItem, item.id);
     const isUnpriced =
       rentalPeriod !== undefined &&
       !hasPrice(resolvePriceTiers(item.priceTiers, locationId));

@@ -44,17 +44,16 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const style = [styles.row, styles[variant], isSelected && styles.selected];
+  const maxLineCount = variant === 'card' ? 2 : undefined;
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text
-            variant="caption"
-            numberOfLines={variant === 'card' ? 2 : undefined}>
+          <Text variant="caption" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         ) : null}

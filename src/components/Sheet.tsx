@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   header: {
     paddingTop: spacing.lg,
     paddingRight: spacing.md,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.lg,
   },
   content: {gap: spacing.lg, paddingBottom: spacing.xs},
   footer: {paddingTop: spacing.lg},

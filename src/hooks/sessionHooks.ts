@@ -8,6 +8,7 @@ import {
   selectBusiness,
   selectSelectableLocations,
   selectUser,
+  selectLocations,
 } from '../features/sessionSlice';
 import type {RootState} from '../store';
 import {useAppSelector} from './storeHooks';
@@ -51,4 +52,9 @@ export function useOptionalActiveLocation(): Location | null {
 /** Returns the active locations at which the user may work. */
 export function useSelectableLocations(): Location[] {
   return useAppSelector(selectSelectableLocations);
+}
+
+/** Returns undefined for a location to which the user has no access. */
+export function useLocationById(locationId: string): Location | undefined {
+  return useAppSelector(selectLocations)?.find(({id}) => id === locationId);
 }

@@ -5,15 +5,16 @@ import {
   formatTime,
 } from '@dueback/domain/time/format';
 import type {Instant} from '@dueback/domain/time/zones';
-import {useMemo} from 'react';
+import {useMemo, useContext} from 'react';
 
+import {TimezoneContext} from '../context/TimezoneContext';
 import {useBusiness, useOptionalActiveLocation} from './sessionHooks';
 
 const DATE_PATTERN = 'EEE d MMM yyyy';
 
 export interface Formatters {
   currency: string;
-  /** The active location's zone, or UTC before the first location exists. */
+  /** The zone of `TimezoneContext` or of the active location, or UTC before the first location exists. */
   timezone: string;
   formatMoney(amount: number): string;
   formatDateTime(instant: Instant): string;
@@ -27,7 +28,8 @@ export interface Formatters {
 /** Returns formatters bound to the business's currency and the active location's time zone. */
 export function useFormatters(): Formatters {
   const {currency} = useBusiness();
-  const timezone = useOptionalActiveLocation()?.timezone ?? 'UTC';
+  const activeTimezone = useOptionalActiveLocation()?.timezone ?? 'UTC';
+  const timezone = useContext(TimezoneContext) ?? activeTimezone;
   return useMemo(
     () => ({
       currency,

@@ -1,5 +1,5 @@
 import type {Location} from '@dueback/domain/api/locations';
-import {usePreventRemoveContext} from '@react-navigation/native';
+import {usePreventRemoveContext, useRoute} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 
 import {useDiscardConfirmation} from '../../components/form/useDiscardConfirmation';
@@ -7,6 +7,7 @@ import {Icon} from '../../components/Icon';
 import {SelectSheet} from '../../components/SelectSheet';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {useConfirm} from '../../context/ConfirmContext';
 import {locationSelected} from '../../features/sessionSlice';
 import {useSelectableLocations} from '../../hooks/sessionHooks';
 import {useAppDispatch} from '../../hooks/storeHooks';
@@ -24,16 +25,29 @@ export function LocationSwitcher({
   const {isPhone} = useResponsive();
   const [isOpen, setIsOpen] = useState(false);
   const {preventedRoutes} = usePreventRemoveContext();
+  const confirm = useConfirm();
   const confirmDiscard = useDiscardConfirmation();
+  const isCheckout = useRoute().name === 'Checkout';
+
+  function confirmLeaving(): Promise<boolean> {
+    return isCheckout
+      ? confirm({
+          title: 'A card payment is in progress',
+          message: `It carries on if you switch. Find it in Orders at ${location.name}.`,
+          confirmLabel: 'Switch anyway',
+          cancelLabel: 'Stay',
+        })
+      : confirmDiscard();
+  }
 
   // A switch removes the open screen without the event that `useUnsavedChangesGuard` intercepts.
   async function switchLocation(locationId: string): Promise<void> {
-    const hasUnsavedChanges = Object.values(preventedRoutes).some(
+    const isRemovalPrevented = Object.values(preventedRoutes).some(
       route => route.preventRemove,
     );
     if (
       locationId !== location.id &&
-      (!hasUnsavedChanges || (await confirmDiscard()))
+      (!isRemovalPrevented || (await confirmLeaving()))
     ) {
       dispatch(locationSelected(locationId));
     }

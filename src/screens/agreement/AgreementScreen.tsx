@@ -3,15 +3,13 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {Card, Panel} from '../../components/Card';
-import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
-import {SkeletonList} from '../../components/Skeleton';
 import {Row} from '../../components/Stack';
 import {useBusiness} from '../../hooks/sessionHooks';
 import {useResponsive} from '../../hooks/useResponsive';
 import type {RootScreenProps} from '../../navigation/routes';
-import {useGetOrderQuery} from '../../services/ordersApi';
 import {spacing} from '../../theme/theme';
+import {OrderLoader} from '../checkout/components/OrderLoader';
 import {AgreementText} from './components/AgreementText';
 import {SigningForm} from './components/SigningForm';
 import {useAgreementForm} from './useAgreementForm';
@@ -54,17 +52,10 @@ function AgreementPanes({order}: {order: Order}): ReactElement {
 export function AgreementScreen({
   route,
 }: RootScreenProps<'Agreement'>): ReactElement {
-  const query = useGetOrderQuery(route.params.orderId);
   return (
-    <QueryState
-      query={query}
-      skeleton={
-        <Screen>
-          <SkeletonList />
-        </Screen>
-      }>
+    <OrderLoader orderId={route.params.orderId}>
       {order => <AgreementPanes order={order} />}
-    </QueryState>
+    </OrderLoader>
   );
 }
 

@@ -2,9 +2,10 @@ import {ApiError} from '@dueback/domain/api/errors';
 import {screen} from '@testing-library/react-native';
 
 import {createPage} from '../../../test/fixtures';
-import {renderScreen} from '../../../test/renderScreen';
+import {renderScreen, renderElement} from '../../../test/renderScreen';
 import {enterText, pressButton} from '../../../test/userActions';
 import {CashDrawerScreen} from './CashDrawerScreen';
+import {CashOnHand} from './CashOnHand';
 
 const DRAWER = {
   locationId: 'location-1',
@@ -63,4 +64,12 @@ it('recalculates the difference when a sale happened during the count', async ()
   await pressButton('Save count');
 
   expect(await screen.findByText('$20.00 short')).toBeOnTheScreen();
+});
+
+it('drops the cents of seven figures on the rail', async () => {
+  await renderElement(<CashOnHand isRail />, {
+    routes: {'GET /cash-drawer': {...DRAWER, expectedAmount: 123456789}},
+  });
+
+  expect(await screen.findByText('$1,234,567')).toBeOnTheScreen();
 });

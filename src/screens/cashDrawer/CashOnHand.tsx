@@ -15,6 +15,15 @@ const POLLING_OPTIONS = {
   skipPollingIfUnfocused: true,
 };
 
+const MAX_RAIL_TEXT_LENGTH = 10;
+
+/** Drops the fraction of a long amount, and lets a currency code wrap onto its own line. */
+function shortenAmountText(amountText: string): string {
+  return amountText.length > MAX_RAIL_TEXT_LENGTH
+    ? amountText.replace(/\.\d+$/, '').replace(/\s/, ' ')
+    : amountText;
+}
+
 interface CashOnHandProps {
   /** True at the foot of the rail, false on the drawer's accent head. */
   isRail: boolean;
@@ -41,12 +50,10 @@ export function CashOnHand({isRail}: CashOnHandProps): ReactElement | null {
         {isRail ? 'On hand' : 'Cash on hand'}
       </Text>
       <Text
-        variant={isRail ? 'captionStrong' : 'heading'}
+        variant={isRail ? 'badge' : 'heading'}
         color={isRail ? 'textPrimary' : 'onAccent'}
-        isTabular
-        numberOfLines={1}
-        adjustsFontSizeToFit>
-        {amountText}
+        align="center">
+        {isRail ? shortenAmountText(amountText) : amountText}
       </Text>
     </View>
   );

@@ -80,3 +80,15 @@ it('offers no latest end that would not extend the order', async () => {
 
   expect(screen.queryByRole('button', {name: /^Use /})).toBeNull();
 });
+
+it('keeps the duration when the start moves past the end', async () => {
+  const {apiStub} = await renderEditor(createConfirmedOrder());
+
+  await pressButton('From');
+  await enterText('Date picker', '2027-07-01T09:00');
+  await pressButton('Save changes');
+
+  expect(apiStub.getRequests('PATCH /orders/order')[0].body.endAt).toBe(
+    '2027-07-02T13:00:00.000Z',
+  );
+});

@@ -50,6 +50,16 @@ export function OrdersScreen({
   });
   useEffect(() => applyParams(route.params), [route.params]);
 
+  // A new search selects its first result, so that the actions never belong to an unlisted order.
+  const searchKey = search.filter?.search ?? search.filter?.itemId;
+  const [previousSearchKey, setPreviousSearchKey] = useState(searchKey);
+  if (searchKey !== previousSearchKey) {
+    setPreviousSearchKey(searchKey);
+    if (searchKey) {
+      setSelectedOrderId(undefined);
+    }
+  }
+
   // The selection is stored, so that a change in the list never replaces the order that staff are reading.
   const firstOrder = list.query.currentData?.pages[0]?.data[0];
   if (!selectedOrderId && firstOrder) {

@@ -66,7 +66,9 @@ function Receipt({
     isActionAllowed(order, 'handover') &&
     order.amountDue === 0 &&
     (isCollection || !startsLater);
-  const change = getTenderChange(findLatestPaymentTender(order));
+  // Checkout has already shown the change of a part payment.
+  const change =
+    order.amountDue === 0 ? getTenderChange(findLatestPaymentTender(order)) : 0;
   const pickupText =
     startsLater && order.status === 'confirmed'
       ? `Pickup ${formatDateTime(order.startAt)}\n`

@@ -174,6 +174,22 @@ describe('starting Checkout', () => {
     expect(result.apiStub.getRequests('POST /orders')).toEqual([]);
   });
 
+  it('creates a new draft when the server no longer has the previous one', async () => {
+    const result = await renderCart({
+      cart: {draftOrderId: 'deleted-order'},
+      routes: {
+        'GET /orders/deleted-order': new ApiError(
+          'not_found',
+          'Order not found.',
+        ),
+      },
+    });
+
+    await openCheckout(result);
+
+    expect(result.getCurrentRoute().params).toEqual({orderId: 'order-1'});
+  });
+
   it('creates a new draft for a changed cart', async () => {
     const result = await renderCart({
       cart: {draftOrderId: 'order-1', notes: 'Child seat'},

@@ -7,7 +7,7 @@ import {
 import {Profiler} from 'react';
 
 import {createDraft} from '../../../domain/test/orderFixtures';
-import {createPage} from '../../../test/fixtures';
+import {createPage, HARBOR_LOCATION} from '../../../test/fixtures';
 import {
   BIKE,
   createAvailability,
@@ -240,4 +240,24 @@ describe('scanning', () => {
       }),
     );
   });
+});
+
+it('sorts the numbers in item names by value', async () => {
+  await renderRegister({
+    'GET /items': createPage([
+      {...BIKE, id: 'boots-10', name: 'Boots 10'},
+      {...BIKE, id: 'boots-9', name: 'Boots 9'},
+    ]),
+  });
+
+  expect(screen.getAllByText(/^Boots/)[0]).toHaveTextContent('Boots 9');
+});
+
+it('says at once that an inactive location takes no orders', async () => {
+  await renderScreen(RegisterScreen, {
+    routes: REGISTER_ROUTES,
+    locations: [{...HARBOR_LOCATION, active: false, hasOpenOrders: true}],
+  });
+
+  expect(await screen.findByText('Harbor Street is closed')).toBeOnTheScreen();
 });

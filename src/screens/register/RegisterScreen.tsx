@@ -9,6 +9,7 @@ import {useResponsive} from '../../hooks/useResponsive';
 import {sizes, spacing} from '../../theme/theme';
 import {CART_BAR_CLEARANCE, CartBar} from './components/CartBar';
 import {CartView} from './components/CartView';
+import {ClosedLocationState} from './components/ClosedLocationState';
 import {ItemBrowser} from './components/ItemBrowser';
 import {CompactPeriodBar, PeriodBar} from './components/PeriodBar';
 import {getPeriodError} from './periodSelection';
@@ -27,6 +28,9 @@ export function RegisterScreen(): ReactElement {
   const sidebarsWidth = isWide ? sizes.rail + CART_PANEL_WIDTH + spacing.lg : 0;
   const gridWidth = width - sidebarsWidth - 2 * spacing.lg;
 
+  if (!data.location.active) {
+    return <ClosedLocationState name={data.location.name} />;
+  }
   return (
     <Screen>
       <Row flex={1} gap="lg" align="stretch">

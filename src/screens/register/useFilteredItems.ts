@@ -4,7 +4,16 @@ import {useMemo} from 'react';
 
 import type {Catalogue} from '../../hooks/useCatalogue';
 
-/** Returns the items whose name or SKU contains every word of `search`, in the order of their categories. */
+const PADDED_NUMBER_LENGTH = 10;
+
+/** Pads numbers, so that "Boots 9" sorts before "Boots 10". */
+function getSortKey(name: string): string {
+  return foldText(name).replace(/\d+/g, digits =>
+    digits.padStart(PADDED_NUMBER_LENGTH, '0'),
+  );
+}
+
+/** Returns the items whose name or SKU contains every word of `search`, by category and then by name. */
 export function useFilteredItems(
   {items, categories}: Catalogue,
   search: string,
@@ -18,10 +27,15 @@ export function useFilteredItems(
       ?.map(item => ({
         item,
         text: foldText(`${item.name} ${item.sku}`),
+        sortKey: getSortKey(item.name),
         categoryIndex:
           indexByCategory.get(item.categoryId) ?? categories.length,
       }))
-      .sort((left, right) => left.categoryIndex - right.categoryIndex);
+      .sort(
+        (left, right) =>
+          left.categoryIndex - right.categoryIndex ||
+          (left.sortKey < right.sortKey ? -1 : 1),
+      );
   }, [items, categories]);
 
   return useMemo(() => {

@@ -7,6 +7,7 @@ import type {Cart} from '../../features/cart';
 import {useAppDispatch} from '../../hooks/storeHooks';
 import {useEditOrderMutation} from '../../services/orderActionsApi';
 import {ordersApi, useCreateOrderMutation} from '../../services/ordersApi';
+import {hasErrorCode} from '../../services/requestError';
 
 type DraftContent = Omit<CreateOrderInput, 'locationId' | keyof RentalPeriod>;
 
@@ -54,15 +55,27 @@ export function usePrepareDraft(): (request: DraftRequest) => Promise<Order> {
   const [createOrder] = useCreateOrderMutation();
   const [editOrder] = useEditOrderMutation();
 
-  return async function prepareDraft(request) {
-    const {cart, locationId, rentalPeriod} = request;
-    if (cart.draftOrderId) {
-      const order = await dispatch(
-        ordersApi.endpoints.getOrder.initiate(cart.draftOrderId, {
+  /** Resolves to null for an order that the server no longer has, as after a restore from a backup. */
+  async function reloadOrder(orderId: string): Promise<Order | null> {
+    try {
+      return await dispatch(
+        ordersApi.endpoints.getOrder.initiate(orderId, {
           subscribe: false,
           forceRefetch: true,
         }),
       ).unwrap();
+    } catch (error) {
+      if (hasErrorCode(error, 'not_found')) {
+        return null;
+      }
+      throw error;
+    }
+  }
+
+  return async function prepareDraft(request) {
+    const {cart, locationId, rentalPeriod} = request;
+    const order = cart.draftOrderId && (await reloadOrder(cart.draftOrderId));
+    if (order) {
       if (order.confirmedAt || findPendingPaymentTender(order)) {
         return order;
       }

@@ -2,9 +2,10 @@ import {
   createCustomerSchema,
   type Customer,
 } from '@dueback/domain/api/customers';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
 import {FormSheet} from '../../../components/form/FormSheet';
+import {pickChangedFields} from '../../../components/form/pickChangedFields';
 import {useApiForm} from '../../../components/form/useApiForm';
 import {useToast} from '../../../context/ToastContext';
 import {useUpdateCustomerMutation} from '../../../services/customersApi';
@@ -21,6 +22,7 @@ export function EditCustomerSheet({
 }: EditCustomerSheetProps): ReactElement {
   const toast = useToast();
   const [updateCustomer] = useUpdateCustomerMutation();
+  const [initialCustomer] = useState(customer);
   const form = useApiForm({
     schema: createCustomerSchema,
     defaultValues: {
@@ -29,7 +31,8 @@ export function EditCustomerSheet({
       phone: customer.phone ?? '',
       notes: customer.notes ?? '',
     },
-    async onSubmit(changes) {
+    async onSubmit(values) {
+      const changes = pickChangedFields(values, initialCustomer);
       await updateCustomer({id: customer.id, ...changes}).unwrap();
       toast.showSuccess('Customer saved');
       onClose();

@@ -5,9 +5,7 @@ import type {ReactElement} from 'react';
 import {Badge} from '../../../components/Badge';
 import {ListRow} from '../../../components/ListRow';
 import {useToast} from '../../../context/ToastContext';
-import {selectLocations} from '../../../features/sessionSlice';
-import {useActiveLocation} from '../../../hooks/sessionHooks';
-import {useAppSelector} from '../../../hooks/storeHooks';
+import {useActiveLocation, useLocationById} from '../../../hooks/sessionHooks';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {OrderBadges} from '../../orders/components/OrderBadges';
@@ -17,9 +15,7 @@ export function RentalHistoryRow({order}: {order: OrderSummary}): ReactElement {
   const toast = useToast();
   const {formatMoney, timezone} = useFormatters();
   const isAtActiveLocation = useActiveLocation().id === order.locationId;
-  const location = useAppSelector(selectLocations)?.find(
-    ({id}) => id === order.locationId,
-  );
+  const location = useLocationById(order.locationId);
   const locationName = location?.name ?? 'another location';
   const startDate = formatInTimezone(
     order.startAt,
@@ -27,12 +23,11 @@ export function RentalHistoryRow({order}: {order: OrderSummary}): ReactElement {
     'd MMM yyyy',
   );
 
-  // Money taken on an order belongs to its own location's drawer and reader.
   function openOrder(): void {
-    if (isAtActiveLocation) {
+    if (location) {
       navigation.navigate('OrderDetail', {orderId: order.id});
     } else {
-      toast.showInfo(`Switch to ${locationName} to open this order.`);
+      toast.showInfo('This order is from a location where you do not work.');
     }
   }
 

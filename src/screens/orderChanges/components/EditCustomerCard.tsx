@@ -24,10 +24,7 @@ export function EditCustomerCard({
       </Field>
       {isPickerOpen && (
         <CustomerPickerSheet
-          onSelect={customer => {
-            setIsPickerOpen(false);
-            changeValues({customer});
-          }}
+          onSelect={customer => changeValues({customer})}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

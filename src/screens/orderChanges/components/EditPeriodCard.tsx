@@ -4,10 +4,12 @@ import {DAYS_PER_WEEK} from '@dueback/domain/time/constants';
 import {FieldRow} from '../../../components/form/FieldRow';
 import {InstantInput} from './InstantInput';
 import type {OrderEdit} from '../useOrderEdit';
+import {getEpochMs} from '@dueback/domain/time/zones';
 import type {ReactElement} from 'react';
 import {
   type RentalDuration,
   addRentalDuration,
+  calculateRentalDuration,
 } from '@dueback/domain/time/rentalPeriod';
 import {Row} from '../../../components/Stack';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -28,6 +30,24 @@ export function EditPeriodCard({
   isStartFixed,
 }: EditPeriodCardProps): ReactElement {
   const {timezone} = useFormatters();
+
+  /** A start at or after the end moves the end too, keeping the duration. */
+  function changeStart(startAt: string): void {
+    if (getEpochMs(startAt) < getEpochMs(values.endAt)) {
+      changeValues({startAt});
+      return;
+    }
+    const duration = calculateRentalDuration(
+      values.startAt,
+      values.endAt,
+      timezone,
+    );
+    changeValues({
+      startAt,
+      endAt: addRentalDuration(startAt, duration, timezone).toISOString(),
+    });
+  }
+
   return (
     <Card>
       <FieldRow>
@@ -35,7 +55,7 @@ export function EditPeriodCard({
           label="From"
           value={values.startAt}
           isDisabled={isStartFixed}
-          onChange={startAt => changeValues({startAt})}
+          onChange={changeStart}
         />
         <InstantInput
           label="Due back"

@@ -36,7 +36,9 @@ export function OrderChangeLayout({
       </Column>
       {isWide && (
         <Panel style={styles.panel}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
             {summary}
           </ScrollView>
           {footer}

@@ -1,3 +1,4 @@
+import {DisplayAmount} from '../../../components/DisplayAmount';
 import {Column} from '../../../components/Stack';
 import type {ReactElement} from 'react';
 import {Text} from '../../../components/Text';
@@ -18,9 +19,7 @@ export function CashRefundCard({amount}: {amount: number}): ReactElement {
       <Text variant="label" color="accentText">
         Hand over in cash
       </Text>
-      <Text variant="display" isTabular numberOfLines={1} adjustsFontSizeToFit>
-        {amountText}
-      </Text>
+      <DisplayAmount amount={amount} />
     </Column>
   );
 }

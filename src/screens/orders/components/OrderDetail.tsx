@@ -2,6 +2,7 @@ import {Column, Row} from '../../../components/Stack';
 import {Divider} from '../../../components/Divider';
 import {Notice} from '../../../components/Notice';
 import type {Order} from '@dueback/domain/api/orders';
+import {TimezoneContext} from '../../../context/TimezoneContext';
 import {OrderActionBar} from './OrderActionBar';
 import {OrderBadges} from './OrderBadges';
 import {OrderHeader} from './OrderHeader';
@@ -17,7 +18,7 @@ import {Text} from '../../../components/Text';
 import {isConnectionError} from '../../../services/requestError';
 import {selectCachedOrder} from '../../../features/orderCacheSlice';
 import {spacing} from '../../../theme/theme';
-import {useActiveLocation} from '../../../hooks/sessionHooks';
+import {useActiveLocation, useLocationById} from '../../../hooks/sessionHooks';
 import {useAppSelector} from '../../../hooks/storeHooks';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useGetOrderQuery} from '../../../services/ordersApi';
@@ -46,9 +47,52 @@ function OrderOverview({order}: {order: Order}): ReactElement {
   );
 }
 
+/** An order of another location is read-only, because its money belongs to that location's drawer and reader. */
+function OrderContent({order}: {order: Order}): ReactElement {
+  const location = useLocationById(order.locationId);
+  const isEditable = useActiveLocation().id === order.locationId;
+  return (
+    <TimezoneContext value={location?.timezone}>
+      {' '}
+      <Column role="region" aria-label="Order details" flex={1}>
+        <OrderHeader order={order}>
+          {isEditable && <OrderNoteButton order={order} />}
+        </OrderHeader>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          <OrderOverview order={order} />
+          {isEditable ? (
+            <OrderNotices order={order} />
+          ) : (
+            <Notice icon="document-text-outline" message={order.notes} />
+          )}
+          <OrderLines order={order} />
+          <Divider />
+          <Row gap="xl" align="flex-start" isWrapping>
+            <Column style={styles.column}>
+              <OrderPayments order={order} />
+            </Column>
+            <Column style={styles.column}>
+              <OrderHistory order={order} />
+            </Column>
+          </Row>
+        </ScrollView>
+        {isEditable ? (
+          <OrderActionBar order={order} />
+        ) : (
+          <Notice
+            icon="location"
+            message={`This order is from ${location?.name ?? 'another location'}. Switch to it to make changes.`}
+          />
+        )}
+      </Column>
+    </TimezoneContext>
+  );
+}
+
 /** The tablet's detail pane and the phone's detail screen. It fills its parent. */
 export function OrderDetail({orderId}: {orderId: string}): ReactElement {
-  const location = useActiveLocation();
   const isOffline = useIsOffline();
   const query = useGetOrderQuery(orderId);
   const cachedOrder = useAppSelector(state =>
@@ -59,36 +103,7 @@ export function OrderDetail({orderId}: {orderId: string}): ReactElement {
   return (
     <QueryState
       query={{...query, currentData: query.currentData ?? fallbackOrder}}>
-      {order => (
-        <Column role="region" aria-label="Order details" flex={1}>
-          <OrderHeader order={order}>
-            <OrderNoteButton order={order} />
-          </OrderHeader>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
-            <OrderOverview order={order} />
-            <OrderNotices order={order} />
-            <OrderLines order={order} />
-            <Divider />
-            <Row gap="xl" align="flex-start" isWrapping>
-              <Column style={styles.column}>
-                <OrderPayments order={order} />
-              </Column>
-              <Column style={styles.column}>
-                <OrderHistory order={order} />
-              </Column>
-            </Row>
-          </ScrollView>
-          {order.locationId === location.id ? (
-            <OrderActionBar order={order} />
-          ) : (
-            <Notice
-              message={`This order is from another location. Switch to it to make changes. Times are shown for ${location.name}.`}
-            />
-          )}
-        </Column>
-      )}
+      {order => <OrderContent order={order} />}
     </QueryState>
   );
 }

@@ -2,6 +2,7 @@ import {useResponsive} from '../../../hooks/useResponsive';
 import {Column, Row} from '../../../components/Stack';
 import {IconAvatar, InitialsAvatar} from '../../../components/Avatar';
 import {IconButton} from '../../../components/IconButton';
+import {buildPhoneUrl} from '@dueback/domain/customers/phoneNumbers';
 import {Linking} from 'react-native';
 import type {Order} from '@dueback/domain/api/orders';
 import type {PropsWithChildren, ReactElement} from 'react';
@@ -20,7 +21,7 @@ export function OrderHeader({
   const {customer} = order;
 
   function callCustomer(phone: string): void {
-    Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
+    Linking.openURL(buildPhoneUrl(phone)).catch(() =>
       toast.showInfo(`This device cannot make calls. Dial ${phone}.`),
     );
   }

@@ -45,9 +45,7 @@ export function CartLineRow({
     <FadeInView offsetY={spacing.sm} style={styles.line}>
       <Row gap="sm">
         <Column flex={1} gap="none">
-          <Text variant="strong" numberOfLines={2}>
-            {line.name}
-          </Text>
+          <Text variant="strong">{line.name}</Text>
           {line.priceDescription !== '' && (
             <Text variant="caption">{`${dateRange} · ${line.priceDescription}`}</Text>
           )}
