@@ -1,5 +1,6 @@
 import {openDrawerScreen, pressButton, signIn} from './appActions';
 import {expect, test} from './fixtures';
+import {submitSheet} from './formActions';
 
 test.beforeEach(async ({page, store}) => {
   await store.createConfirmedOrder(await store.createItem(), {qty: 3});
@@ -26,4 +27,11 @@ test('a short count is listed with its difference', async ({page}) => {
     '$58.00',
   );
   await expect(page.getByLabel('Cash on hand $25.00')).toBeVisible();
+});
+
+test('cash paid in raises the cash on hand', async ({page}) => {
+  await pressButton(page, 'Pay in');
+  await submitSheet(page, 'Pay in', {Amount: '100', Reason: 'Float'});
+
+  await expect(page.getByLabel('Cash on hand $160.00')).toBeVisible();
 });

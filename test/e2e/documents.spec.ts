@@ -12,6 +12,12 @@ async function completeCashSale(page) {
   await pressButton(page, 'Take $20.00 in cash');
 }
 
+async function sendReceipt(page, email) {
+  await pressButton(page, 'E-mail receipt');
+  await page.getByRole('textbox', {name: 'E-mail address'}).fill(email);
+  await pressButton(page, 'Send');
+}
+
 /** The preview downloads what a device would share or print. */
 async function captureDownload(page, triggerDownload) {
   const [download] = await Promise.all([
@@ -39,9 +45,7 @@ test('a receipt is e-mailed', async ({page, server}) => {
   const email = createEmailAddress();
   await completeCashSale(page);
 
-  await pressButton(page, 'E-mail receipt');
-  await page.getByRole('textbox', {name: 'E-mail address'}).fill(email);
-  await pressButton(page, 'Send');
+  await sendReceipt(page, email);
 
   await expect
     .poll(() => server.inbox.messages)
@@ -105,4 +109,17 @@ test('terms written in Settings are signed at handover', async ({
   const [order] = await listOutOrders();
   const content = await store.api.get(`/orders/${order.id}/agreement/pdf`);
   expect(await extractPdfText(content)).toMatch(/Wear a helmet\..+Maya Chen/);
+});
+
+test('a receipt is sent again from the order', async ({page, server}) => {
+  const email = createEmailAddress();
+  await completeCashSale(page);
+  await pressButton(page, 'View order');
+
+  await pressButton(page, 'Receipt');
+  await sendReceipt(page, email);
+
+  await expect
+    .poll(() => server.inbox.messages)
+    .toContainEqual(expect.objectContaining({recipients: [email]}));
 });

@@ -29,6 +29,20 @@ test('a search finds an order in another tab', async ({page, store}) => {
   await expect(getAmount(page, 'Cash $20.00')).toBeVisible();
 });
 
+test('a search replaces the selected order with its first result', async ({
+  page,
+  store,
+}) => {
+  const item = await store.createItem();
+  const customer = await store.createCustomer();
+  await store.createOutOrder(item, {customerId: customer.id});
+  await openOrder(page, store, await store.createConfirmedOrder(item));
+
+  await page.getByRole('searchbox', {name: 'Order number'}).fill('maya');
+
+  await expect(getOrderDetails(page)).toContainText('Maya Chen');
+});
+
 test('an opened order stays readable after an offline restart', async ({
   page,
   store,
