@@ -135,7 +135,7 @@ describe('tiles', () => {
       name: `Tent ${index}`,
     }));
     await renderRegister(
-      {'GET /items': createPage([...tents, BIKE])},
+      {'GET /items': createPage([...tents, {...BIKE, name: 'Unicycle'}])},
       ProfiledRegister,
     );
     await screen.findByText('Tent 0');
