@@ -4,14 +4,14 @@ import {
   type RequestListener,
   type ServerResponse,
 } from 'node:http';
-import type {AddressInfo} from 'node:net';
+import {type AddressInfo, Server as TcpServer} from 'node:net';
 
 import type {ServerDependencies} from '../context';
 
 /** Above a reverse proxy's idle timeout, so that the proxy never reuses a connection that is being closed. */
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 const SHUTDOWN_TIMEOUT_MS = 20_000;
-const IDLE_CONNECTION_CHECK_INTERVAL_MS = 50;
+const IDLE_CONNECTION_CHECK_INTERVAL_MS = 250;
 
 interface HttpServer {
   port: number;
@@ -43,7 +43,6 @@ export async function startHttpServer(
 
   async function stop(): Promise<void> {
     openResponses.forEach(disableKeepAlive);
-    // A response whose headers are already sent leaves its connection open when it ends.
     const idleTimer = setInterval(
       () => server.closeIdleConnections(),
       IDLE_CONNECTION_CHECK_INTERVAL_MS,
@@ -52,7 +51,8 @@ export async function startHttpServer(
       logger.warn({requestCount: openResponses.size}, 'Shutdown timed out');
       server.closeAllConnections();
     }, SHUTDOWN_TIMEOUT_MS);
-    await once(server.close(), 'close');
+    // `server.close` would end idle connections at once, resetting a request that a busy proxy has just sent.
+    await once(TcpServer.prototype.close.call(server), 'close');
     clearInterval(idleTimer);
     clearTimeout(shutdownTimer);
   }

@@ -20,10 +20,12 @@ const SIGNED_FIELD_PATHS = [
 ];
 
 export const notificationBatchSchema = z.object({
+  // The length is checked first, because anyone can post a long array of invalid items.
   notificationItems: z
-    .array(z.object({NotificationRequestItem: z.looseObject({})}))
+    .array(z.unknown())
     .min(1)
-    .max(MAX_NOTIFICATION_COUNT),
+    .max(MAX_NOTIFICATION_COUNT)
+    .pipe(z.array(z.object({NotificationRequestItem: z.looseObject({})}))),
 });
 
 export type NotificationBatch = z.output<typeof notificationBatchSchema>;
