@@ -5,6 +5,7 @@ import type {
   OrderSummary,
 } from '@dueback/domain/api/orders';
 import type {Page, PageQuery} from '@dueback/domain/api/pagination';
+import {getListDirection} from '@dueback/domain/orders/listing';
 import {
   type Expression,
   expressionBuilder,
@@ -28,14 +29,6 @@ const buildCondition = expressionBuilder<Tables, 'orders'>();
 
 /** With more matching customers, testing each order in list order fills a page sooner than joining them all. */
 const MAX_JOINED_CUSTOMER_COUNT = 1000;
-
-/** These lists show the next event first; the others show the latest order first. */
-const ASCENDING_FILTERS: (OrderStatusFilter | undefined)[] = [
-  'upcoming',
-  'out',
-  'overdue',
-  'returnable',
-];
 
 /** The SQL form of `getOrderTab`, on indexed columns. */
 export function buildStatusCondition(
@@ -68,7 +61,12 @@ async function buildSearchCondition(
 ): Promise<Expression<SqlBool>> {
   const {database} = scope;
   const referenceConditions = [
-    buildCondition('orders.externalRef', '=', search),
+    // The column is case-sensitive, and listing the usual spellings keeps its index usable.
+    buildCondition('orders.externalRef', 'in', [
+      search,
+      search.toUpperCase(),
+      search.toLowerCase(),
+    ]),
   ];
   const numberText = /^#?\s*(\d{1,15})$/.exec(search)?.[1];
   if (numberText) {
@@ -171,12 +169,11 @@ export async function selectOrderPage(
       .where('state', 'in', ['booked', 'out']);
     conditions.push(buildCondition('orders.id', 'in', reservingOrderIds));
   }
-  const isAscending = ASCENDING_FILTERS.includes(filter.statusFilter);
   return selectSummaryPage(
     scope,
     conditions,
     filter,
-    isAscending ? 'asc' : 'desc',
+    getListDirection(filter.statusFilter),
   );
 }
 
