@@ -22,11 +22,16 @@ export const shortageListQuerySchema = pageQuerySchema.extend({
 
 export const shortageFixQuerySchema = z.object({itemId: idSchema});
 
-export const substitutionSchema = z.strictObject({
-  itemId: idSchema,
-  replacementItemId: idSchema,
-  qty: quantitySchema,
-});
+export const substitutionSchema = z
+  .strictObject({
+    itemId: idSchema,
+    replacementItemId: idSchema,
+    qty: quantitySchema,
+  })
+  .refine(input => input.itemId !== input.replacementItemId, {
+    path: ['replacementItemId'],
+    error: 'Choose a different item',
+  });
 
 export const alternativesQuerySchema = availabilityQuerySchema
   .omit({itemId: true})

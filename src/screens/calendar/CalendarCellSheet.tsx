@@ -1,6 +1,7 @@
 import type {CalendarEntry, CalendarView} from '@dueback/domain/api/planning';
 import type {ReservationState} from '@dueback/domain/availability/availability';
 import {proposeRentalPeriod} from '@dueback/domain/availability/calendar';
+import {isOverdue} from '@dueback/domain/orders/status';
 import type {ReactElement} from 'react';
 
 import {Badge} from '../../components/Badge';
@@ -18,9 +19,13 @@ import {formatOrderTitle} from '../orders/formatOrderTitle';
 import {useStartRental} from '../register/useStartRental';
 import type {CellSelection} from './CalendarItemRow';
 
-const BADGE_BY_STATE: Record<ReservationState, {label: string; tone: Tone}> = {
+const BADGE_BY_STATE: Record<
+  ReservationState | 'overdue',
+  {label: string; tone: Tone}
+> = {
   booked: {label: 'booked', tone: 'accent'},
   out: {label: 'out', tone: 'success'},
+  overdue: {label: 'overdue', tone: 'error'},
   returned: {label: 'being prepared', tone: 'neutral'},
   downtime: {label: 'out of service', tone: 'warning'},
 };
@@ -68,7 +73,11 @@ export function CalendarCellSheet({
 
   function renderEntry(entry: CalendarEntry): ReactElement {
     const {order, startAt, endAt} = entry;
-    const {label, tone} = BADGE_BY_STATE[entry.state];
+    const isLate =
+      entry.state === 'out' &&
+      endAt !== null &&
+      isOverdue({status: 'out', endAt}, now);
+    const {label, tone} = BADGE_BY_STATE[isLate ? 'overdue' : entry.state];
     return (
       <ListRow
         title={

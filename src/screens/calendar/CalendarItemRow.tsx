@@ -44,7 +44,7 @@ function getCellTone(availableUnits: number | null, units: number): Tone {
 
 function CalendarItemRowView({
   row,
-  layout: {slots, isTable, columnCount},
+  layout: {slots, isTable, slotIndexRows},
   onSelect,
 }: CalendarItemRowProps): ReactElement {
   const styles = useStyles();
@@ -88,21 +88,19 @@ function CalendarItemRowView({
   return (
     <View style={[styles.card, isTable && styles.tableCard]}>
       <View style={isTable ? styles.nameColumn : styles.nameRow}>
-        <Text variant="strong" numberOfLines={2} style={styles.name}>
+        <Text
+          variant="strong"
+          numberOfLines={2}
+          style={!isTable && styles.name}>
           {row.name}
         </Text>
         <Text variant="caption">{formatCount(row.units, 'unit')}</Text>
       </View>
-      {Array.from(
-        {length: Math.ceil(slots.length / columnCount)},
-        (_line, lineIndex) => (
-          <View key={lineIndex} style={styles.line}>
-            {Array.from({length: columnCount}, (_cell, columnIndex) =>
-              renderCell(lineIndex * columnCount + columnIndex),
-            )}
-          </View>
-        ),
-      )}
+      {slotIndexRows.map((slotIndexes, rowIndex) => (
+        <View key={rowIndex} style={styles.line}>
+          {slotIndexes.map(renderCell)}
+        </View>
+      ))}
     </View>
   );
 }
@@ -130,7 +128,7 @@ const useStyles = createStyleHook(({colors}) => ({
     gap: spacing.sm,
     padding: spacing.xs,
   },
-  name: {flexShrink: 1},
+  name: {flex: 1},
   line: {flexGrow: 1, flexShrink: 1, flexDirection: 'row'},
   // The border draws the gap, so that the whole cell is a touch target.
   cell: {

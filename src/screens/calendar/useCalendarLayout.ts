@@ -5,6 +5,7 @@ import {DAYS_PER_WEEK} from '@dueback/domain/time/constants';
 import {useMemo} from 'react';
 
 import {useFormatters} from '../../hooks/useFormatters';
+import {useNow} from '../../hooks/useNow';
 import {useResponsive} from '../../hooks/useResponsive';
 import {sizes, spacing} from '../../theme/theme';
 
@@ -21,7 +22,19 @@ export interface CalendarLayout {
   slots: CalendarSlot[];
   /** A table has names beside the cells and one header. Otherwise labelled cells wrap below each name. */
   isTable: boolean;
-  columnCount: number;
+  /** The rows of one item's cells, without those that have ended. An index past the last slot is padding. */
+  slotIndexRows: number[][];
+}
+
+function listIndexRows(length: number, columnCount: number): number[][] {
+  return Array.from(
+    {length: Math.ceil(length / columnCount)},
+    (_row, rowIndex) =>
+      Array.from(
+        {length: columnCount},
+        (_cell, index) => rowIndex * columnCount + index,
+      ),
+  );
 }
 
 /** Fits the slots to the screen's width, so that the calendar scrolls in one direction only. */
@@ -30,6 +43,7 @@ export function useCalendarLayout(
   date: string,
 ): CalendarLayout {
   const {timezone, formatDate, formatDateTime} = useFormatters();
+  const nowMs = useNow().getTime();
   const {width, isWide} = useResponsive();
   const gridWidth =
     width - (isWide ? sizes.rail : 0) - 2 * (spacing.lg + CARD_PADDING);
@@ -44,11 +58,15 @@ export function useCalendarLayout(
       intervals.length,
       ...(isDayView ? [DAYS_PER_WEEK] : HOUR_COLUMN_COUNTS),
     ];
+    const columnCount =
+      columnCounts.find(count => count * sizes.touchTarget <= gridWidth) ??
+      Math.min(...columnCounts);
+    const endedCount = intervals.filter(({endMs}) => endMs <= nowMs).length;
     return {
       isTable,
-      columnCount:
-        columnCounts.find(count => count * sizes.touchTarget <= gridWidth) ??
-        Math.min(...columnCounts),
+      slotIndexRows: listIndexRows(intervals.length, columnCount).slice(
+        Math.floor(endedCount / columnCount),
+      ),
       slots: intervals.map(interval => ({
         ...interval,
         shortLabel: formatDate(
@@ -60,5 +78,5 @@ export function useCalendarLayout(
           : formatDateTime(interval.startMs),
       })),
     };
-  }, [view, date, timezone, formatDate, formatDateTime, gridWidth]);
+  }, [view, date, timezone, formatDate, formatDateTime, gridWidth, nowMs]);
 }

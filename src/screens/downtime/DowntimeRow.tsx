@@ -39,7 +39,7 @@ export function DowntimeRow({
   return (
     <ListRow
       title={`${downtime.qty} × ${downtime.itemName}`}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join('\n')}
       leading={<CatalogueItemImage itemId={downtime.itemId} />}
       hasChevron={isOpen}
       onPress={isOpen ? onResolve : undefined}>

@@ -95,7 +95,7 @@ export function ResolveDowntimeSheet({
           name="qty"
           label="Units"
           unit={`of ${qty}`}
-          hint="The others stay on the list."
+          hint="Any others stay on the list."
         />
       )}
       <Notice tone={isWriteOff ? 'warning' : 'info'} message={text.effect} />

@@ -29,7 +29,7 @@ export function ShortOrderRows({
           key={shortage.itemId}
           variant="plain"
           title={`Short ${shortage.shortQty} × ${shortage.itemName}`}
-          subtitle={`${formatOrderTitle(order.number, order.customerName)} · ${formatDateTime(order.startAt)}`}
+          subtitle={`${formatOrderTitle(order.number, order.customerName)}\n${formatDateTime(order.startAt)}`}
           leading={<CatalogueItemImage itemId={shortage.itemId} />}
           trailing={
             <Text variant="strong" color="accentText">

@@ -1,9 +1,10 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import {Children, type PropsWithChildren, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {Divider} from '../../components/Divider';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {spacing, type Tone} from '../../theme/theme';
@@ -44,7 +45,16 @@ export function TodaySection({
           onPress={onShowAll}
         />
       </Row>
-      {count > 0 ? children : <Text color="textSecondary">{emptyMessage}</Text>}
+      {count > 0 ? (
+        Children.map(children, row => (
+          <>
+            <Divider />
+            {row}
+          </>
+        ))
+      ) : (
+        <Text color="textSecondary">{emptyMessage}</Text>
+      )}
     </Card>
   );
 }

@@ -136,6 +136,20 @@ describe('fixes', () => {
     });
   });
 
+  it('leaves the total unchanged by a later edit of the same lines', async () => {
+    const {body} = await sendSubstitution(
+      await store.createItem({priceTiers: {day: 9000}}),
+    );
+    const lines = body.lines.map(({itemId, qty}) => ({itemId, qty}));
+
+    const editedOrder = await store.api.patch(`/orders/${order.id}`, {
+      version: body.version,
+      lines,
+    });
+
+    expect(editedOrder).toMatchObject({total: 4000, amountDue: 0});
+  });
+
   it('keeps one line per item after a second substitution', async () => {
     const replacement = await store.createItem({name: 'E-bike'});
     await sendSubstitution(replacement);
