@@ -34,6 +34,7 @@ async function startSeededServer({
     PORT: String(port),
   });
   const logger = createLogger(process.stdout);
+  logger.level = 'warn';
   await seedEmptyDatabase(config, logger);
   const server = await startServer({
     config,

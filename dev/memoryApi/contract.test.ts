@@ -276,6 +276,15 @@ describe.each([
     });
   });
 
+  it('adds a cash payment to the drawer', async () => {
+    const locationId = store.locations[2].id;
+    await store.createPaidOrder('BIKE-CM', {locationId});
+
+    const {expectedAmount} = await api.get('/cash-drawer', {locationId});
+
+    expect(expectedAmount).toBe(7130);
+  });
+
   it("reports one location's sales by channel", async () => {
     const locationId = store.locations[1].id;
     await store.createPaidOrder('BIKE-CM', {locationId});

@@ -1,10 +1,13 @@
 import {assertAdmin} from '@dueback/domain/access/permissions';
+import type {CashDrawer} from '@dueback/domain/api/cashDrawer';
+import {locationQuerySchema} from '@dueback/domain/api/orders';
 import {parseInput} from '@dueback/domain/api/parseInput';
 import {
   type Report,
   salesReportQuerySchema,
   type SalesReportRow,
 } from '@dueback/domain/api/reports';
+import {calculateExpectedCash} from '@dueback/domain/cashDrawer/reconciliation';
 import {groupBy, sumBy} from '@dueback/domain/collections';
 import {LABEL_BY_CHANNEL} from '@dueback/domain/orders/labels';
 import type {OrderChannel} from '@dueback/domain/orders/types';
@@ -16,20 +19,25 @@ import {
   type RouteHandlers,
 } from './route';
 
+function sumMeasure(
+  changes: readonly TotalsChange[],
+  name: MeasureName,
+): number {
+  return sumBy(changes, ({measures}) => measures[name] ?? 0);
+}
+
 function buildReportRow(
   groupKey: string,
   changes: readonly TotalsChange[],
 ): SalesReportRow {
-  const sumMeasure = (name: MeasureName): number =>
-    sumBy(changes, ({measures}) => measures[name] ?? 0);
   return {
     groupKey,
     label: LABEL_BY_CHANNEL[groupKey as OrderChannel] ?? groupKey,
-    orderCount: sumMeasure('orderCount'),
-    netSales: sumMeasure('netSales'),
-    discountTotal: sumMeasure('discountTotal'),
-    tax: sumMeasure('tax'),
-    commission: sumMeasure('commission'),
+    orderCount: sumMeasure(changes, 'orderCount'),
+    netSales: sumMeasure(changes, 'netSales'),
+    discountTotal: sumMeasure(changes, 'discountTotal'),
+    tax: sumMeasure(changes, 'tax'),
+    commission: sumMeasure(changes, 'commission'),
   };
 }
 
@@ -56,4 +64,28 @@ function getSalesReport(context: RequestContext): Report<SalesReportRow> {
   return {data};
 }
 
-export const reportQueries: RouteHandlers = {'/reports': getSalesReport};
+/** The navigation drawer requests this in the background. */
+function getCashDrawer(context: RequestContext): CashDrawer {
+  const {locationId} = parseInput(locationQuerySchema, context.request.query);
+  requireLocation(context, locationId);
+  const changes = context.store.totalsChanges.filter(
+    change =>
+      change.locationId === locationId &&
+      change.dimension === 'processor' &&
+      change.groupKey === 'cash',
+  );
+  const flow = {
+    openingFloat: 0,
+    receivedAmount: sumMeasure(changes, 'receivedAmount'),
+    refundedAmount: sumMeasure(changes, 'refundedAmount'),
+    paidInAmount: 0,
+    paidOutAmount: 0,
+  };
+  const expectedAmount = calculateExpectedCash(flow);
+  return {locationId, ...flow, expectedAmount, movements: [], lastCount: null};
+}
+
+export const reportQueries: RouteHandlers = {
+  '/reports': getSalesReport,
+  '/cash-drawer': getCashDrawer,
+};

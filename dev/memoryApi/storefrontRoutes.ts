@@ -7,6 +7,7 @@ import {
   type OnlineOrderInput,
   onlineOrderSchema,
 } from '@dueback/domain/api/storefrontInputs';
+import {resolveOnlineCustomer} from '@dueback/domain/customers/onlineCustomer';
 import {createOnlineOrder} from '@dueback/domain/orders/onlineDraft';
 import {resolveSkus} from '@dueback/domain/orders/skuLines';
 import {assertStockAvailable} from '@dueback/domain/orders/stockCheck';
@@ -33,17 +34,13 @@ function importOrder(
       `locationId: No location has the id ${input.locationId}`,
     );
   }
+  const contact = resolveOnlineCustomer(input);
   const knownCustomer = store.customers.find(
-    ({email}) => email && email === input.customer?.email,
+    ({email}) => email && email === contact?.email,
   );
   const customer =
     knownCustomer ??
-    (input.customer && {
-      ...input.customer,
-      id: randomUUID(),
-      businessId: store.business.id,
-      notes: null,
-    });
+    (contact && {...contact, id: randomUUID(), businessId: store.business.id});
   const orderContext = buildOrderContext(store, location, now);
   const sources = buildDraftSources(store, location.id);
   const request = {

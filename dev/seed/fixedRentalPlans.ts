@@ -48,7 +48,7 @@ function planMainLocationRentals(now: Date): RentalPlan[] {
     planRental(now, 72, {sku: 'BIKE-CARGO'}),
     planRental(now, 50, {
       bookingType: 'pay_at_pickup',
-      notes: 'Booked by phone. Needs help loading the car.',
+      notes: 'Booked by phone. A friend may collect it.',
     }),
     planRental(now, 51, {bookingType: 'paid_online', bookedAt: now}),
     planRental(now, 74, {bookingType: 'unpaid_online'}),
