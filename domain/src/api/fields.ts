@@ -91,12 +91,21 @@ export const percentSchema = z
 const SUPPORTED_YEAR = /^2[01]\d\d-/;
 const SUPPORTED_YEAR_MESSAGE = 'Choose a year from 2000 to 2199';
 
+const INSTANT_MESSAGE = 'Enter a date and time such as 2027-06-12T10:00:00Z';
+
+/** Adds what ISO 8601 may omit and zod requires: the seconds, and the offset's colon and minutes. */
+function normalizeInstant(text: string): string {
+  return text
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/([+-]\d\d)$/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 /** Accepts any offset and outputs UTC, so that equal instants are equal strings. */
-export const instantSchema = z.iso
-  .datetime({
-    offset: true,
-    error: 'Enter a date and time such as 2027-06-12T10:00:00Z',
-  })
+export const instantSchema = z
+  .string(INSTANT_MESSAGE)
+  .overwrite(normalizeInstant)
+  .check(z.iso.datetime({offset: true, error: INSTANT_MESSAGE}))
   .regex(SUPPORTED_YEAR, SUPPORTED_YEAR_MESSAGE)
   .transform(instant => new Date(instant).toISOString());
 
