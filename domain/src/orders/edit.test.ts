@@ -10,10 +10,12 @@ import {
   createItem,
   createOutOrder,
   getInstant,
+  RESTRICTED_STAFF,
 } from '../../test/orderFixtures';
 import {calculateOrderBalance, calculateOrderValue} from './balance';
 import {confirmOrder} from './confirmation';
 import {writeOffBalance} from './corrections';
+import {editOrder} from './edit';
 import {refundOrder} from './refunds';
 
 const setQuantity = (order, qty) =>
@@ -173,5 +175,27 @@ describe('removing the customer', () => {
     const order = createConfirmedOrder({customerId});
 
     expect(applyEdit(order, {customerId: null}).customerId).toBeNull();
+  });
+});
+
+describe('staff without the discount permission', () => {
+  const draft = createDraft({
+    qty: 2,
+    manualDiscount: {type: 'percent', value: 50},
+  });
+  const setDraftQuantity = qty =>
+    editOrder(
+      draft,
+      {version: draft.version, lines: [{itemId: 'bike', qty}]},
+      [],
+      createContext({user: RESTRICTED_STAFF}),
+    );
+
+  it("cannot enlarge the manual discount on a colleague's draft", () => {
+    expect(() => setDraftQuantity(10)).toThrow('not allowed to give discounts');
+  });
+
+  it("can remove units from a colleague's discounted draft", () => {
+    expect(setDraftQuantity(1).discountTotal).toBe(1000);
   });
 });

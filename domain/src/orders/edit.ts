@@ -10,7 +10,11 @@ import {calculateRentalDuration, type RentalPeriod} from '../time/rentalPeriod';
 import {limitTaxAndCommission} from './adjustments';
 import type {OrderContext} from './context';
 import {refundDepositSurplus} from './deposit';
-import {assertEditAllowed, assertNoRepeatedCredit} from './editChecks';
+import {
+  assertDiscountGrowthAllowed,
+  assertEditAllowed,
+  assertNoRepeatedCredit,
+} from './editChecks';
 import {appendHistory} from './history';
 import {
   assertLinesWithinLimit,
@@ -151,6 +155,7 @@ export function editOrder(
     customerId:
       input.customerId === undefined ? order.customerId : input.customerId,
   };
+  assertDiscountGrowthAllowed(order, editedOrder, context);
   assertNoRepeatedCredit(order, editedOrder);
 
   const isExtension = order.status === 'out' && period.endAt > order.endAt;

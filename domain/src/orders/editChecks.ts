@@ -1,3 +1,4 @@
+import {assertCanGiveDiscount} from '../access/permissions';
 import {ApiError} from '../api/errors';
 import type {EditOrderInput} from '../api/orderInputs';
 import {getEpochMs, truncateToMinute} from '../time/zones';
@@ -7,6 +8,7 @@ import {
   calculateRentPaid,
   calculateSurplus,
 } from './balance';
+import type {OrderContext} from './context';
 import {requireOrderLine} from './lines';
 import {assertActionAllowed} from './status';
 import type {OrderRecord} from './types';
@@ -99,5 +101,21 @@ export function assertNoRepeatedCredit(
       'conflict',
       'The new total is less than what has already been refunded.',
     );
+  }
+}
+
+/** A counter draft's manual discount has no cap until confirmation, so enlarging it is giving one. */
+export function assertDiscountGrowthAllowed(
+  order: OrderRecord,
+  editedOrder: OrderRecord,
+  {user}: OrderContext,
+): void {
+  if (
+    user &&
+    order.channel === 'in_store' &&
+    order.status === 'draft' &&
+    editedOrder.manualDiscountAmount > order.manualDiscountAmount
+  ) {
+    assertCanGiveDiscount(user);
   }
 }
