@@ -12,18 +12,14 @@ import type {
 } from '@dueback/domain/api/storefrontInputs';
 import {resolveOnlineCustomer} from '@dueback/domain/customers/onlineCustomer';
 import type {OrderContext} from '@dueback/domain/orders/context';
-import type {RentableItem} from '@dueback/domain/orders/lines';
 import {cancelOnlineOrder} from '@dueback/domain/orders/onlineCancellation';
-import {
-  createOnlineOrder,
-  type OnlineOrderRequest,
-} from '@dueback/domain/orders/onlineDraft';
+import {createOnlineOrder} from '@dueback/domain/orders/onlineDraft';
 import {
   appendCouponWarning,
   recordOnlinePayment,
 } from '@dueback/domain/orders/onlinePayment';
+import {resolveSkus} from '@dueback/domain/orders/skuLines';
 import type {OrderRecord} from '@dueback/domain/orders/types';
-import {foldText} from '@dueback/domain/text';
 
 import type {BusinessScope} from '../../context';
 import {createId} from '../../database/ids';
@@ -59,23 +55,6 @@ async function loadRequestedOrderContext(
         )
       : error;
   }
-}
-
-/** Like the catalogue's unique key, this ignores case and accents. */
-function resolveSkus(
-  lines: OnlineOrderInput['lines'],
-  items: readonly RentableItem[],
-): OnlineOrderRequest['lines'] {
-  return lines.map(({sku, ...line}, index) => {
-    const item =
-      items.find(candidate => candidate.sku === sku) ??
-      items.find(candidate => foldText(candidate.sku) === foldText(sku));
-    if (!item) {
-      const field = `lines.${index}.sku`;
-      throw createInputError(field, `${field}: No item has the SKU ${sku}`);
-    }
-    return {...line, item};
-  });
 }
 
 /** Prices a storefront's order without storing it. */
