@@ -5,6 +5,7 @@ import {createStyleHook} from '../theme/createStyleHook';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Input, type InputProps} from './Input';
+import {useSingleSubmit} from './scanning/useSingleSubmit';
 
 interface SearchFieldProps extends Pick<
   InputProps,
@@ -23,9 +24,11 @@ export function SearchField({
   ...inputProps
 }: SearchFieldProps): ReactElement {
   const styles = useStyles();
+  const textHandlers = useSingleSubmit(inputProps.onChangeText, onSubmit);
   return (
     <Input
       {...inputProps}
+      {...textHandlers}
       label={inputProps.placeholder}
       role="searchbox"
       autoCapitalize="none"
@@ -33,7 +36,7 @@ export function SearchField({
       returnKeyType="search"
       maxLength={MAX_NAME_LENGTH}
       blurOnSubmit={!onSubmit}
-      onSubmitEditing={event => onSubmit?.(event.nativeEvent.text)}
+
       style={[styles.box, style]}
       leading={<Icon name="search" size={20} color="textSecondary" />}
       trailing={

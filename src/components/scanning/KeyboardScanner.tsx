@@ -4,6 +4,7 @@ import {StyleSheet, TextInput} from 'react-native';
 
 import {useHasOverlay} from '../../context/OverlayContext';
 import {hasFocusedInput} from '../inputFocus';
+import {useSingleSubmit} from './useSingleSubmit';
 
 const FOCUS_INTERVAL_MS = 150;
 /** A scanner sends a code in one burst, so older text is a stray keystroke. */
@@ -19,6 +20,7 @@ function HiddenInput({onScan}: KeyboardScannerProps): ReactElement {
   const [text, setText] = useState('');
   const [isFocused, setIsFocused] = useState(false);
   const [isTabNavigating, setIsTabNavigating] = useState(false);
+  const textHandlers = useSingleSubmit(setText, submitCode);
 
   useEffect(() => {
     if (isFocused || isTabNavigating) {
@@ -58,8 +60,7 @@ function HiddenInput({onScan}: KeyboardScannerProps): ReactElement {
       autoCorrect={false}
       spellCheck={false}
       blurOnSubmit={false}
-      onChangeText={setText}
-      onSubmitEditing={event => submitCode(event.nativeEvent.text.trim())}
+      {...textHandlers}
       onKeyPress={event => setIsTabNavigating(event.nativeEvent.key === 'Tab')}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
@@ -83,6 +84,5 @@ const styles = StyleSheet.create({
     width: 1,
     height: 1,
     opacity: 0,
-    pointerEvents: 'none',
   },
 });

@@ -208,6 +208,17 @@ describe('scanning', () => {
     );
   });
 
+  it('adds one unit when Enter is reported twice', async () => {
+    await renderRegister();
+
+    await submitCode('BIKE-1');
+    await fireEventAsync(screen.getByLabelText(SEARCH_LABEL), 'submitEditing', {
+      nativeEvent: {text: 'BIKE-1'},
+    });
+
+    expect(screen.getByLabelText('Due now $20.00')).toBeOnTheScreen();
+  });
+
   it('clears an unknown code for the next scan', async () => {
     await renderRegister();
 

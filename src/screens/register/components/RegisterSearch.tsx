@@ -54,8 +54,7 @@ export function RegisterSearch({
   }
 
   /** A typed search that has results stays. Anything else is a scan, and clears the field for the next one. */
-  function handleSubmit(text: string): void {
-    const code = text.trim();
+  function handleSubmit(code: string): void {
     if (
       code &&
       (!hasMatches || findItemBySku(items, code) || parseReceiptBarcode(code))
