@@ -45,8 +45,9 @@ export function ItemBrowser({
   const items = useFilteredItems(catalogue, search, categoryId);
   // Deferred, so that rendering the grid never delays a scanner's keystrokes.
   const gridItems = useDeferredValue(items);
-  // Each filter gets a new list, because FlashList throws when a row that it has just dropped reports its size.
-  const gridKey = useDeferredValue(`${categoryId}:${search}`);
+  // A new list starts at the top: one for each category, and one for a search.
+  const gridKey = useDeferredValue(search.trim() ? 'search' : categoryId);
+  const hasPhotos = catalogue.items?.some(item => item.photoUrl !== null);
   const {getAlternatives, onViewableItemsChanged} = useSoldOutAlternatives(
     data,
     gridItems,
@@ -98,6 +99,7 @@ export function ItemBrowser({
         }
         availableUnits={getAvailableUnits(availability.unitsByItem, item.id)}
         alternatives={getAlternatives(item.id)}
+        hasTallImage={hasPhotos}
         isCountLoading={availability.isLoading}
         onAdd={addToCart}
       />

@@ -25,6 +25,7 @@ import {SoldOutHints} from './SoldOutHints';
 export const TILE_HEIGHT = 170;
 const TILE_PADDING = 10;
 const IMAGE_HEIGHT = 66;
+const TALL_IMAGE_HEIGHT = 108;
 const PRESSED_SCALE = 0.96;
 const PRESS_SPRING = {duration: 160};
 
@@ -37,6 +38,8 @@ interface ItemTileProps {
   availableUnits: number | undefined;
   /** Set while the item is sold out but free at another time or location. */
   alternatives?: ItemAlternatives;
+  /** For a grid with photos, which the default height would crop to a strip. */
+  hasTallImage?: boolean;
   isCountLoading: boolean;
   onAdd(item: Item): void;
 }
@@ -47,6 +50,7 @@ function ItemTileView({
   unitPrice,
   availableUnits,
   alternatives,
+  hasTallImage,
   isCountLoading,
   onAdd,
 }: ItemTileProps): ReactElement {
@@ -68,6 +72,7 @@ function ItemTileView({
   const isBlocked = remainingUnits === 0 || unitPrice === null;
   const priceText =
     unitPrice === null ? 'No price set' : formatMoney(unitPrice);
+  const imageHeight = hasTallImage ? TALL_IMAGE_HEIGHT : IMAGE_HEIGHT;
   const cartText = cartQty > 0 ? `, ${cartQty} in cart` : '';
 
   return (
@@ -82,7 +87,7 @@ function ItemTileView({
         <ItemImage
           photoUrl={item.photoUrl}
           icon={icon}
-          size={IMAGE_HEIGHT}
+          size={imageHeight}
           style={[
             styles.image,
             isBlocked && styles.blockedImage,
@@ -121,7 +126,10 @@ function ItemTileView({
       </Touchable>
       {/* Outside the button, whose label would hide it from screen readers. */}
       {alternatives && (
-        <SoldOutHints alternatives={alternatives} style={styles.hints} />
+        <SoldOutHints
+          alternatives={alternatives}
+          style={{...styles.hints, height: imageHeight}}
+        />
       )}
     </Animated.View>
   );
@@ -152,7 +160,6 @@ const useStyles = createStyleHook(({colors, tints}) => ({
     top: TILE_PADDING,
     left: TILE_PADDING,
     right: TILE_PADDING,
-    height: IMAGE_HEIGHT,
   },
   name: {flexGrow: 1},
   quantity: {
