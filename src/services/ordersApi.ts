@@ -67,13 +67,16 @@ export const ordersApi = api.injectEndpoints({
       query: orderId => ({url: `/orders/${orderId}`}),
       providesTags: ['Order'],
     }),
-    previewCheckin: build.query<CheckinPreview, OrderRequest & CheckinInput>({
-      query: ({orderId, ...body}) => ({
+    previewCheckin: build.query<
+      CheckinPreview,
+      VersionedOrderRequest & CheckinInput
+    >({
+      // `orderVersion` is part of the cache key, so a change to another order refetches nothing.
+      query: ({orderId, orderVersion: _orderVersion, ...body}) => ({
         url: `/orders/${orderId}/checkin-preview`,
         method: 'POST',
         body,
       }),
-      providesTags: ['Order'],
       keepUnusedDataFor: 0,
     }),
     createOrder: build.mutation<Order, CreateOrderInput>({

@@ -65,6 +65,7 @@ export function useCheckin(order: Order): Checkin {
   // Without a changed late fee or a damage fee, both queries share one request.
   const unitsRequest = {
     orderId: order.id,
+    orderVersion: order.version,
     lines,
     returnedAt: values.returnedAt,
   };
@@ -92,7 +93,7 @@ export function useCheckin(order: Order): Checkin {
         // An omitted `lateFee` would be recalculated, and could exceed the one on screen.
         await checkInOrder({
           ...request,
-          orderVersion: order.version,
+
           lateFee: settlement.lateFee,
         }).unwrap();
       }

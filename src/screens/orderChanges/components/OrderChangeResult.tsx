@@ -16,6 +16,7 @@ import {spacing} from '../../../theme/theme';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useCurrentUser} from '../../../hooks/sessionHooks';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {ReceiptActions} from '../../receipt/components/ReceiptActions';
 
 interface OrderChangeResultProps {
   title: string;
@@ -66,6 +67,9 @@ export function OrderChangeResult({
       ))}
       <UnknownOutcomeNotice order={order} />
       <RefundProgress order={order} />
+      {order.confirmedAt !== null && !isPaymentDue && (
+        <ReceiptActions order={order} />
+      )}
       {isPaymentDue && (
         <Button
           label={`Collect ${formatMoney(order.amountDue)}`}

@@ -1,14 +1,12 @@
+import {useContactActions} from '../../../hooks/useContactActions';
 import {useResponsive} from '../../../hooks/useResponsive';
 import {Column, Row} from '../../../components/Stack';
 import {IconAvatar, InitialsAvatar} from '../../../components/Avatar';
 import {IconButton} from '../../../components/IconButton';
-import {buildPhoneUrl} from '@dueback/domain/customers/phoneNumbers';
-import {Linking} from 'react-native';
 import type {Order} from '@dueback/domain/api/orders';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {Text} from '../../../components/Text';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {useToast} from '../../../context/ToastContext';
 
 /** `children` are further icon buttons. */
 export function OrderHeader({
@@ -16,15 +14,9 @@ export function OrderHeader({
   children,
 }: PropsWithChildren<{order: Order}>): ReactElement {
   const navigation = useAppNavigation();
-  const toast = useToast();
+  const {callPhone} = useContactActions();
   const {isPhone} = useResponsive();
   const {customer} = order;
-
-  function callCustomer(phone: string): void {
-    Linking.openURL(buildPhoneUrl(phone)).catch(() =>
-      toast.showInfo(`This device cannot make calls. Dial ${phone}.`),
-    );
-  }
 
   const phone = customer?.phone;
   return (
@@ -50,7 +42,7 @@ export function OrderHeader({
           <IconButton
             icon="call-outline"
             label={`Call ${customer.name}`}
-            onPress={() => callCustomer(phone)}
+            onPress={() => callPhone(phone)}
           />
         ) : null}
         {customer && (
