@@ -1,4 +1,4 @@
-import {cp} from 'node:fs/promises';
+import {cp, rm} from 'node:fs/promises';
 
 import {build} from 'esbuild';
 
@@ -9,11 +9,15 @@ const externalPackages = Object.keys(manifest.dependencies).filter(
   name => name !== '@dueback/domain',
 );
 
+await rm(new URL('dist', import.meta.url), {recursive: true, force: true});
+
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/main.ts'],
+  entryPoints: {main: 'src/main.ts', importProcess: 'src/modules/imports/importProcess.ts'},
   outdir: 'dist',
   bundle: true,
+  // Keeps a dynamic import from loading its packages at startup.
+  splitting: true,
   platform: 'node',
   target: 'node20',
   format: 'esm',

@@ -23,3 +23,4 @@ export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 export const DEFAULT_RATE_LIMIT_PER_MINUTE = 6000;
 /** Per IP address. Each attempt can cost a password hash. */
 export const MAX_SIGN_IN_ATTEMPTS_PER_MINUTE = 600;
+export const MAX_IMPORT_ROW_COUNT = 20_000;

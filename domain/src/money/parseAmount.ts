@@ -15,9 +15,24 @@ const UNGROUPED_NUMBER = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED_NUMBER =
   /^([1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d+))?$/;
 /** Matches "1.200" and "1,200", where the separator may be either kind. */
-const SINGLE_GROUP_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+export const SINGLE_GROUP_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-function splitDecimalNumber(
+export function splitCurrencySign(text: string): {numberText: string; sign: string | undefined} {
+  const normalizedText = text.normalize('NFKC').trim();
+  return {
+    numberText: normalizedText.replace(SURROUNDING_CURRENCY_SIGN, ''),
+    // Of "$5 CAD", the trailing code is the more specific.
+    sign: normalizedText.match(SURROUNDING_CURRENCY_SIGN)?.pop()?.trim(),
+  };
+}
+
+/** `numberText` must match `SINGLE_GROUP_NUMBER`. */
+export function describeAmbiguousNumber(numberText: string): string {
+  const digitText = numberText.replace(/\D/, '');
+  return `“${numberText}” could be thousands or decimals. Write ${digitText} or ${Number(digitText) / 1000}`;
+}
+
+export function splitDecimalNumber(
   text: string,
 ): {whole: string; fraction: string} | null {
   const groupedMatch = GROUPED_NUMBER.exec(text);
@@ -35,10 +50,7 @@ function splitDecimalNumber(
  */
 export function parseAmount(text: string, currency: string): ParsedAmount {
   const digits = getCurrencyDigits(currency);
-  const numberText = text
-    .normalize('NFKC')
-    .trim()
-    .replace(SURROUNDING_CURRENCY_SIGN, '');
+  const {numberText} = splitCurrencySign(text);
   if (/^[-−(].*\d/.test(numberText)) {
     return {isValid: false, message: 'An amount cannot be negative'};
   }
@@ -73,8 +85,5 @@ function parseSingleGroupNumber(
   if (digits >= 3 && numberText.includes('.')) {
     return {isValid: true, amount: Number(digitText) * 10 ** (digits - 3)};
   }
-  return {
-    isValid: false,
-    message: `“${numberText}” could be thousands or decimals. Write ${digitText} or ${Number(digitText) / 1000}`,
-  };
+  return {isValid: false, message: describeAmbiguousNumber(numberText)};
 }

@@ -21,7 +21,7 @@ import {
 
 const MAX_CONTACT_MATCH_COUNT = 20;
 
-function selectCustomers({
+export function selectCustomers({
   database,
   businessId,
 }: BusinessScope): SelectQueryBuilder<Tables, 'customers', Customer> {
@@ -60,6 +60,18 @@ export function findCustomer(
   return selectCustomers(scope).where('id', '=', id).executeTakeFirst();
 }
 
+/** Selects a superset of the customers who have one of `phones`, which must not be empty. */
+export function selectPhoneCandidateIds(
+  {database, businessId}: BusinessScope,
+  phones: readonly string[],
+): SelectQueryBuilder<Tables, 'customerSearchTerms', {customerId: string}> {
+  return database
+    .selectFrom('customerSearchTerms')
+    .select('customerId')
+    .where('businessId', '=', businessId)
+    .where('term', 'in', phones.map(getPhoneSearchTerm));
+}
+
 /** Returns the customers with this e-mail address, then those with this phone number however it is written. */
 export async function findCustomersByContact(
   scope: BusinessScope,
@@ -72,11 +84,7 @@ export async function findCustomersByContact(
   if (!phone) {
     return emailMatches;
   }
-  const candidateIds = scope.database
-    .selectFrom('customerSearchTerms')
-    .select('customerId')
-    .where('businessId', '=', scope.businessId)
-    .where('term', '=', getPhoneSearchTerm(phone));
+  const candidateIds = selectPhoneCandidateIds(scope, [phone]);
   const candidates = await query.where('id', 'in', candidateIds).execute();
   const phoneMatches = candidates.filter(
     candidate =>
@@ -132,7 +140,7 @@ export async function updateCustomerRow(
     .where('businessId', '=', businessId)
     .where('id', '=', customer.id)
     .execute();
-  await deleteSearchTerms(transaction, customer.id);
+  await deleteSearchTerms(transaction, [customer.id]);
   await insertSearchTerms(transaction, [customer]);
 }
 
@@ -147,5 +155,5 @@ export async function eraseCustomerRow(
     .where('businessId', '=', transaction.businessId)
     .where('id', '=', id)
     .execute();
-  await deleteSearchTerms(transaction, id);
+  await deleteSearchTerms(transaction, [id]);
 }

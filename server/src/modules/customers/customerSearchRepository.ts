@@ -102,11 +102,11 @@ export async function insertSearchTerms(
 
 export async function deleteSearchTerms(
   {database, businessId}: BusinessScope,
-  customerId: string,
+  customerIds: readonly string[],
 ): Promise<void> {
   await database
     .deleteFrom('customerSearchTerms')
     .where('businessId', '=', businessId)
-    .where('customerId', '=', customerId)
+    .where('customerId', 'in', customerIds)
     .execute();
 }

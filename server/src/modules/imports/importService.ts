@@ -1,0 +1,54 @@
+import {fork} from 'node:child_process';
+import {once} from 'node:events';
+import {extname} from 'node:path';
+
+import {ApiError} from '@dueback/domain/api/errors';
+import type {ImportResult} from '@dueback/domain/api/imports';
+
+import type {StaffContext} from '../../context';
+import {createSizeError} from './file/sheets';
+import type {ImportMessage, ImportReply} from './importProcess';
+import type {ImportRequest} from './runImport';
+
+const NODE_OPTIONS = '--max-old-space-size=192 --max-semi-space-size=4';
+const TIMEOUT_MS = 90_000;
+/** A .ts file beside this source, and a .js file beside the bundle. */
+const PROCESS_URL = new URL(`importProcess${extname(import.meta.filename)}`, import.meta.url);
+
+let queueTail = Promise.resolve();
+
+async function runImportProcess(message: ImportMessage): Promise<ImportResult> {
+  const child = fork(PROCESS_URL, {
+    env: {...process.env, NODE_OPTIONS},
+    serialization: 'advanced',
+    stdio: 'ignore',
+    timeout: TIMEOUT_MS,
+  });
+  let reply: ImportReply | undefined;
+  child.once('message', (childReply: ImportReply) => {
+    reply = childReply;
+  });
+  child.send(message);
+  const [exitCode, signal] = await once(child, 'close');
+  if (!reply) {
+    // The heap limit and the timeout both end the child with a signal, which rolls its transaction back.
+    throw signal ? createSizeError() : new Error(`importProcess exited with code ${exitCode} before replying`);
+  }
+  if ('refusal' in reply) {
+    throw new ApiError(reply.refusal.code, reply.refusal.message, reply.refusal.details);
+  }
+  if ('error' in reply) {
+    throw Object.assign(reply.error, {code: reply.code});
+  }
+  return reply.result;
+}
+
+/**
+ * Imports run one at a time, each in a child process with a heap limit, so that
+ * no file blocks the server's event loop or exhausts its memory.
+ */
+export function importFile({config, businessId}: StaffContext, request: ImportRequest): Promise<ImportResult> {
+  const result = queueTail.then(() => runImportProcess({databaseUrl: config.databaseUrl, businessId, request}));
+  queueTail = Promise.allSettled([result]).then(() => undefined);
+  return result;
+}
