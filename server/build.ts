@@ -13,7 +13,10 @@ await rm(new URL('dist', import.meta.url), {recursive: true, force: true});
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: {main: 'src/main.ts', importProcess: 'src/modules/imports/importProcess.ts'},
+  entryPoints: {
+    main: 'src/main.ts',
+    importProcess: 'src/modules/imports/importProcess.ts',
+  },
   outdir: 'dist',
   bundle: true,
   // Keeps a dynamic import from loading its packages at startup.

@@ -45,7 +45,10 @@ export const PRICE_FIELD_BY_UNIT: Record<PriceUnit, ItemField> = {
 };
 
 /** The fields that can have a column for each location. */
-export const LOCATION_FIELDS: readonly string[] = ['units', ...Object.values(PRICE_FIELD_BY_UNIT)];
+export const LOCATION_FIELDS: readonly string[] = [
+  'units',
+  ...Object.values(PRICE_FIELD_BY_UNIT),
+];
 
 export interface NamedLocation {
   id: string;
@@ -60,13 +63,21 @@ export interface ImportTarget {
   location?: NamedLocation;
 }
 
-export function formatFieldLabel(label: string, location: NamedLocation | undefined): string {
+export function formatFieldLabel(
+  label: string,
+  location: NamedLocation | undefined,
+): string {
   return location ? `${label} at ${location.name}` : label;
 }
 
 /** Lists everything that a column can be imported as. */
-export function listImportTargets(resource: ImportResource, locations: readonly NamedLocation[]): ImportTarget[] {
-  const targets = Object.entries(FIELD_LABELS[resource]).map(([field, label]) => ({value: field, label, field}));
+export function listImportTargets(
+  resource: ImportResource,
+  locations: readonly NamedLocation[],
+): ImportTarget[] {
+  const targets = Object.entries(FIELD_LABELS[resource]).map(
+    ([field, label]) => ({value: field, label, field}),
+  );
   const locationTargets = locations.flatMap(location =>
     targets
       .filter(({field}) => LOCATION_FIELDS.includes(field))

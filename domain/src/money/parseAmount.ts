@@ -17,7 +17,10 @@ const GROUPED_NUMBER =
 /** Matches "1.200" and "1,200", where the separator may be either kind. */
 export const SINGLE_GROUP_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-export function splitCurrencySign(text: string): {numberText: string; sign: string | undefined} {
+export function splitCurrencySign(text: string): {
+  numberText: string;
+  sign: string | undefined;
+} {
   const normalizedText = text.normalize('NFKC').trim();
   return {
     numberText: normalizedText.replace(SURROUNDING_CURRENCY_SIGN, ''),

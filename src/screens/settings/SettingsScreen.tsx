@@ -6,6 +6,7 @@ import {Column} from '../../components/Stack';
 import {useResponsive} from '../../hooks/useResponsive';
 import {AccountSection} from '../account/AccountSection';
 import {RentalTermsSection} from '../agreement/RentalTermsSection';
+import {ExportSection} from '../imports/ExportSection';
 import {PaymentsSection} from '../merchantAccount/PaymentsSection';
 import {PrinterSection} from '../printer/PrinterSection';
 import {StorefrontSection} from '../storefront/StorefrontSection';
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactElement {
         <Column gap="xl" flex={columnFlex}>
           <AppearanceSection />
           <SyncStatusSection />
+          <ExportSection />
           <AccountSection />
         </Column>
       </Column>

@@ -8,7 +8,12 @@ import {
 } from '@dueback/domain/imports/fields';
 import {LABEL_BY_CHANNEL, LABEL_BY_STATUS} from '@dueback/domain/orders/labels';
 import {PRICE_UNITS} from '@dueback/domain/pricing/unitPrice';
-import {createMoneyColumn, createNumberColumn, createTextColumn, type TableColumn} from '@dueback/domain/tableColumns';
+import {
+  createMoneyColumn,
+  createNumberColumn,
+  createTextColumn,
+  type TableColumn,
+} from '@dueback/domain/tableColumns';
 import {getLocalDateTime} from '@dueback/domain/time/zones';
 
 import {escapeToken} from '../imports/cells/textCells';
@@ -16,33 +21,54 @@ import type {CatalogueItem} from '../imports/items/catalogueRepository';
 import type {ExportedOrder} from './orderExportRepository';
 
 /** Without `location`, lists the default prices. */
-function listPriceColumns(location?: NamedLocation): TableColumn<CatalogueItem>[] {
+function listPriceColumns(
+  location?: NamedLocation,
+): TableColumn<CatalogueItem>[] {
   return PRICE_UNITS.toReversed().map(unit => ({
-    header: formatFieldLabel(LABEL_BY_ITEM_FIELD[PRICE_FIELD_BY_UNIT[unit]], location),
+    header: formatFieldLabel(
+      LABEL_BY_ITEM_FIELD[PRICE_FIELD_BY_UNIT[unit]],
+      location,
+    ),
     type: 'money',
     getValue: item =>
-      item.priceTiers.find(tier => tier.unit === unit && tier.locationId === (location?.id ?? null))?.amount ?? null,
+      item.priceTiers.find(
+        tier =>
+          tier.unit === unit && tier.locationId === (location?.id ?? null),
+      )?.amount ?? null,
   }));
 }
 
-function createUnitsColumn(location: NamedLocation): TableColumn<CatalogueItem> {
+function createUnitsColumn(
+  location: NamedLocation,
+): TableColumn<CatalogueItem> {
   return {
     header: formatFieldLabel(LABEL_BY_ITEM_FIELD.units, location),
     type: 'number',
-    getValue: item => item.stock.find(entry => entry.locationId === location.id)?.units ?? 0,
+    getValue: item =>
+      item.stock.find(entry => entry.locationId === location.id)?.units ?? 0,
   };
 }
 
-export function listItemColumns(locations: readonly NamedLocation[]): TableColumn<CatalogueItem>[] {
+export function listItemColumns(
+  locations: readonly NamedLocation[],
+): TableColumn<CatalogueItem>[] {
   return [
     createTextColumn(LABEL_BY_ITEM_FIELD.name, 'name'),
-    {header: LABEL_BY_ITEM_FIELD.sku, type: 'text', getValue: item => escapeToken(item.sku)},
+    {
+      header: LABEL_BY_ITEM_FIELD.sku,
+      type: 'text',
+      getValue: item => escapeToken(item.sku),
+    },
     createTextColumn(LABEL_BY_ITEM_FIELD.category, 'categoryName'),
     ...locations.map(createUnitsColumn),
     ...listPriceColumns(),
     createMoneyColumn(LABEL_BY_ITEM_FIELD.depositAmount, 'depositAmount'),
     createNumberColumn(LABEL_BY_ITEM_FIELD.bufferMinutes, 'bufferMinutes'),
-    {header: LABEL_BY_ITEM_FIELD.active, type: 'text', getValue: item => (item.active ? 'Yes' : 'No')},
+    {
+      header: LABEL_BY_ITEM_FIELD.active,
+      type: 'text',
+      getValue: item => (item.active ? 'Yes' : 'No'),
+    },
     ...locations.flatMap(listPriceColumns),
   ];
 }
@@ -50,7 +76,11 @@ export function listItemColumns(locations: readonly NamedLocation[]): TableColum
 export const CUSTOMER_COLUMNS: TableColumn<Customer>[] = [
   createTextColumn(LABEL_BY_CUSTOMER_FIELD.name, 'name'),
   createTextColumn(LABEL_BY_CUSTOMER_FIELD.email, 'email'),
-  {header: LABEL_BY_CUSTOMER_FIELD.phone, type: 'text', getValue: ({phone}) => phone && escapeToken(phone)},
+  {
+    header: LABEL_BY_CUSTOMER_FIELD.phone,
+    type: 'text',
+    getValue: ({phone}) => phone && escapeToken(phone),
+  },
   createTextColumn(LABEL_BY_CUSTOMER_FIELD.notes, 'notes'),
 ];
 
@@ -58,14 +88,27 @@ function createLocalTimeColumn(
   header: string,
   key: 'createdAt' | 'startAt' | 'endAt' | 'closedAt',
 ): TableColumn<ExportedOrder> {
-  return {header, type: 'localDateTime', getValue: order => order[key] && getLocalDateTime(order[key], order.timezone)};
+  return {
+    header,
+    type: 'localDateTime',
+    getValue: order =>
+      order[key] && getLocalDateTime(order[key], order.timezone),
+  };
 }
 
 export const ORDER_COLUMNS: TableColumn<ExportedOrder>[] = [
   createNumberColumn('Order', 'number'),
   createTextColumn('Location', 'locationName'),
-  {header: 'Status', type: 'text', getValue: order => LABEL_BY_STATUS[order.status]},
-  {header: 'Channel', type: 'text', getValue: order => LABEL_BY_CHANNEL[order.channel]},
+  {
+    header: 'Status',
+    type: 'text',
+    getValue: order => LABEL_BY_STATUS[order.status],
+  },
+  {
+    header: 'Channel',
+    type: 'text',
+    getValue: order => LABEL_BY_CHANNEL[order.channel],
+  },
   createTextColumn('Online reference', 'externalRef'),
   createLocalTimeColumn('Created', 'createdAt'),
   createLocalTimeColumn('From', 'startAt'),

@@ -5,11 +5,29 @@ import type {BusinessScope} from '../../context';
 import type {Tables} from '../../database/tables';
 
 const ORDER_FIELDS = [
-  'number', 'status', 'channel', 'externalRef', 'createdAt', 'startAt', 'endAt', 'closedAt', 'lineSummary',
-  'subtotal', 'discountTotal', 'tax', 'total', 'balanceDue', 'deposit', 'depositHeld', 'notes',
+  'number',
+  'status',
+  'channel',
+  'externalRef',
+  'createdAt',
+  'startAt',
+  'endAt',
+  'closedAt',
+  'lineSummary',
+  'subtotal',
+  'discountTotal',
+  'tax',
+  'total',
+  'balanceDue',
+  'deposit',
+  'depositHeld',
+  'notes',
 ] as const;
 
-export interface ExportedOrder extends Pick<Selectable<Tables['orders']>, (typeof ORDER_FIELDS)[number]> {
+export interface ExportedOrder extends Pick<
+  Selectable<Tables['orders']>,
+  (typeof ORDER_FIELDS)[number]
+> {
   locationName: string;
   timezone: string;
   customerName: string | null;
@@ -42,7 +60,9 @@ export async function selectExportedOrderPage(
       'customers.name as customerName',
       'customers.email',
       'customers.phone',
-      sql<number>`(select coalesce(sum(amount), 0) from adjustments where order_id = orders.id)`.as('adjustmentTotal'),
+      sql<number>`(select coalesce(sum(amount), 0) from adjustments where order_id = orders.id)`.as(
+        'adjustmentTotal',
+      ),
     ])
     // Reading orders first lets the index on the number end the scan at the limit.
     .modifyFront(sql`straight_join`)
@@ -63,5 +83,8 @@ export async function selectExportedOrderPage(
     .orderBy('orders.number')
     .limit(limit)
     .execute();
-  return {data, nextCursor: data.length === limit ? String(data.at(-1)?.number) : null};
+  return {
+    data,
+    nextCursor: data.length === limit ? String(data.at(-1)?.number) : null,
+  };
 }

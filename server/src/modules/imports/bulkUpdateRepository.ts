@@ -12,7 +12,9 @@ export async function updateChangedFields<Entity extends {id: string}>(
   rows: readonly PlannedRow<Entity>[],
 ): Promise<void> {
   for (const field of fields) {
-    const changedRows = rows.filter(({before, after}) => before?.[field] !== after[field]);
+    const changedRows = rows.filter(
+      ({before, after}) => before?.[field] !== after[field],
+    );
     for (const batch of iterateBatches(changedRows)) {
       const ids = batch.map(({after}) => after.id);
       const values = batch.map(({after}) => after[field]);

@@ -17,13 +17,23 @@ export type ImportReply =
   /** Serialization drops an error's `code`, so it is sent separately. */
   | {error: Error; code: string | undefined};
 
-async function createReply({databaseUrl, businessId, request}: ImportMessage): Promise<ImportReply> {
+async function createReply({
+  databaseUrl,
+  businessId,
+  request,
+}: ImportMessage): Promise<ImportReply> {
   const database = createDatabase(createPool(databaseUrl));
   try {
     return {result: await runImport({database, businessId}, request)};
   } catch (error) {
     return error instanceof ApiError
-      ? {refusal: {code: error.code, message: error.message, details: error.details}}
+      ? {
+          refusal: {
+            code: error.code,
+            message: error.message,
+            details: error.details,
+          },
+        }
       : {error: error as Error, code: (error as NodeJS.ErrnoException).code};
   } finally {
     await database.destroy();

@@ -1,4 +1,7 @@
-import {importOptionsSchema, type ImportResource} from '@dueback/domain/api/imports';
+import {
+  importOptionsSchema,
+  type ImportResource,
+} from '@dueback/domain/api/imports';
 
 import {requireUploadedFile} from '../../http/requestBody';
 import {defineRoute, type Route} from '../../http/route';
@@ -12,8 +15,15 @@ function defineImportRoute(resource: ImportResource): Route {
     acceptsFile: true,
     bodySchema: importOptionsSchema,
     handle: ({context, request, body}) =>
-      importFile(context, {...body, resource, content: requireUploadedFile(request).buffer}),
+      importFile(context, {
+        ...body,
+        resource,
+        content: requireUploadedFile(request).buffer,
+      }),
   });
 }
 
-export const importRoutes: Route[] = [defineImportRoute('items'), defineImportRoute('customers')];
+export const importRoutes: Route[] = [
+  defineImportRoute('items'),
+  defineImportRoute('customers'),
+];

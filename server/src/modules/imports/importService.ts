@@ -13,7 +13,10 @@ import type {ImportRequest} from './runImport';
 const NODE_OPTIONS = '--max-old-space-size=192 --max-semi-space-size=4';
 const TIMEOUT_MS = 90_000;
 /** A .ts file beside this source, and a .js file beside the bundle. */
-const PROCESS_URL = new URL(`importProcess${extname(import.meta.filename)}`, import.meta.url);
+const PROCESS_URL = new URL(
+  `importProcess${extname(import.meta.filename)}`,
+  import.meta.url,
+);
 
 let queueTail = Promise.resolve();
 
@@ -32,10 +35,16 @@ async function runImportProcess(message: ImportMessage): Promise<ImportResult> {
   const [exitCode, signal] = await once(child, 'close');
   if (!reply) {
     // The heap limit and the timeout both end the child with a signal, which rolls its transaction back.
-    throw signal ? createSizeError() : new Error(`importProcess exited with code ${exitCode} before replying`);
+    throw signal
+      ? createSizeError()
+      : new Error(`importProcess exited with code ${exitCode} before replying`);
   }
   if ('refusal' in reply) {
-    throw new ApiError(reply.refusal.code, reply.refusal.message, reply.refusal.details);
+    throw new ApiError(
+      reply.refusal.code,
+      reply.refusal.message,
+      reply.refusal.details,
+    );
   }
   if ('error' in reply) {
     throw Object.assign(reply.error, {code: reply.code});
@@ -47,8 +56,13 @@ async function runImportProcess(message: ImportMessage): Promise<ImportResult> {
  * Imports run one at a time, each in a child process with a heap limit, so that
  * no file blocks the server's event loop or exhausts its memory.
  */
-export function importFile({config, businessId}: StaffContext, request: ImportRequest): Promise<ImportResult> {
-  const result = queueTail.then(() => runImportProcess({databaseUrl: config.databaseUrl, businessId, request}));
+export function importFile(
+  {config, businessId}: StaffContext,
+  request: ImportRequest,
+): Promise<ImportResult> {
+  const result = queueTail.then(() =>
+    runImportProcess({databaseUrl: config.databaseUrl, businessId, request}),
+  );
   queueTail = Promise.allSettled([result]).then(() => undefined);
   return result;
 }

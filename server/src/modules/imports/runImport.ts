@@ -1,5 +1,9 @@
 import {ApiError, requireFound} from '@dueback/domain/api/errors';
-import type {ImportOptions, ImportResource, ImportResult} from '@dueback/domain/api/imports';
+import type {
+  ImportOptions,
+  ImportResource,
+  ImportResult,
+} from '@dueback/domain/api/imports';
 import {listImportTargets} from '@dueback/domain/imports/fields';
 
 import type {BusinessScope} from '../../context';
@@ -26,7 +30,10 @@ async function executePlan<Entity>(
   scope: BusinessScope,
   {resource, dryRun}: ImportRequest,
   createPlan: (planScope: BusinessScope) => Promise<ImportPlan<Entity>>,
-  writeRows: (transaction: BusinessScope, rows: readonly PlannedRow<Entity>[]) => Promise<void>,
+  writeRows: (
+    transaction: BusinessScope,
+    rows: readonly PlannedRow<Entity>[],
+  ) => Promise<void>,
 ): Promise<ImportPlan<Entity>> {
   if (dryRun) {
     return createPlan(scope);
@@ -40,24 +47,46 @@ async function executePlan<Entity>(
       return plan;
     });
   } catch (error) {
-    throw isDatabaseError(error, 'duplicateKey') || isDatabaseError(error, 'referencedRowMissing')
-      ? new ApiError('conflict', `Someone changed your ${resource} during the import, so nothing was imported. Try again.`)
+    throw isDatabaseError(error, 'duplicateKey') ||
+      isDatabaseError(error, 'referencedRowMissing')
+      ? new ApiError(
+          'conflict',
+          `Someone changed your ${resource} during the import, so nothing was imported. Try again.`,
+        )
       : error;
   }
 }
 
-export async function runImport(scope: BusinessScope, request: ImportRequest): Promise<ImportResult> {
+export async function runImport(
+  scope: BusinessScope,
+  request: ImportRequest,
+): Promise<ImportResult> {
   const {resource, content, columnMapping, locationId} = request;
   const locations = await listUniquelyNamedLocations(scope);
   const targets = listImportTargets(resource, locations);
   const matchHeaders = createHeaderMatcher(resource, targets);
-  const table = mapColumns(findTable(await readSheets(content), matchHeaders), targets, matchHeaders, columnMapping);
+  const table = mapColumns(
+    findTable(await readSheets(content), matchHeaders),
+    targets,
+    matchHeaders,
+    columnMapping,
+  );
   if (resource === 'customers') {
-    const plan = await executePlan(scope, request, planScope => planCustomerImport(planScope, table), writeCustomers);
+    const plan = await executePlan(
+      scope,
+      request,
+      planScope => planCustomerImport(planScope, table),
+      writeCustomers,
+    );
     return summarizePlan(plan, table);
   }
   const onlyLocation = locations.length === 1 ? locations[0] : undefined;
-  const defaultLocation = locationId ? requireFound(locations.find(({id}) => id === locationId), 'Location') : onlyLocation;
+  const defaultLocation = locationId
+    ? requireFound(
+        locations.find(({id}) => id === locationId),
+        'Location',
+      )
+    : onlyLocation;
   const plan = await executePlan(
     scope,
     request,

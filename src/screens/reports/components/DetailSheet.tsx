@@ -9,7 +9,7 @@ import {
 } from '../../../components/PagedList';
 import {Sheet} from '../../../components/Sheet';
 import {ReportTable} from '../table/ReportTable';
-import {type CsvExport, useCsvExport} from '../useCsvExport';
+import {type CsvExport, useCsvExport} from '../../../hooks/useCsvExport';
 
 interface DetailSheetProps<Entry> {
   title: string;

@@ -5,9 +5,9 @@ import {Button} from '../../../components/Button';
 import type {Option} from '../../../components/options';
 import {SelectSheet} from '../../../components/SelectSheet';
 import {getReportTitle, type ReportName} from '../reportOptions';
-import {type CsvExport, useCsvExport} from '../useCsvExport';
+import {type CsvExport, useCsvExport} from '../../../hooks/useCsvExport';
 
-type ExportName = ReportName | 'tenders' | 'ledger';
+type ExportName = ReportName | 'tenders' | 'ledger' | 'orders';
 
 const JOURNAL_OPTIONS: readonly Option<ExportName>[] = [
   {
@@ -21,6 +21,12 @@ const JOURNAL_OPTIONS: readonly Option<ExportName>[] = [
     label: 'Sales ledger',
     description: 'Each sale, fee and credit with its tax',
     icon: 'book-outline',
+  },
+  {
+    value: 'orders',
+    label: 'Orders',
+    description: 'Each order created in this period, with its customer',
+    icon: 'receipt-outline',
   },
 ];
 
@@ -37,6 +43,8 @@ function createExportRequest(
     case 'item':
     case 'category':
       return {url: '/reports/items.csv', params: {...filter, groupBy: name}};
+    case 'orders':
+      return {url: '/exports/orders.csv', params: filter};
     default:
       return {url: `/reports/${name}.csv`, params: filter};
   }

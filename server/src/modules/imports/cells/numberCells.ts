@@ -23,32 +23,49 @@ export interface NumberNotation {
   decimalSeparator: string | undefined;
 }
 
-export function splitNumberCell(cell: Cell): ReturnType<typeof splitCurrencySign> {
+export function splitNumberCell(
+  cell: Cell,
+): ReturnType<typeof splitCurrencySign> {
   const {numberText, sign} = splitCurrencySign(parseToken(cell));
   if (FLOATING_POINT_NOISE.test(numberText)) {
-    return {numberText: `${Number(numberText).toPrecision(SPREADSHEET_PRECISION)}`, sign};
+    return {
+      numberText: `${Number(numberText).toPrecision(SPREADSHEET_PRECISION)}`,
+      sign,
+    };
   }
   // "12,-" is a whole amount.
   return {numberText: numberText.replace(/^\+|[.,][-–]{1,2}$/g, ''), sign};
 }
 
 /** Rewrites "1.200" as "1200" or "1.2000", which each have one reading. */
-function resolveSeparator(cell: Cell, numberText: string, notation: NumberNotation): string {
-  const decimalSeparator = typeof cell === 'number' ? '.' : notation.decimalSeparator;
+function resolveSeparator(
+  cell: Cell,
+  numberText: string,
+  notation: NumberNotation,
+): string {
+  const decimalSeparator =
+    typeof cell === 'number' ? '.' : notation.decimalSeparator;
   if (!decimalSeparator || !SINGLE_GROUP_NUMBER.test(numberText)) {
     return numberText;
   }
-  return numberText.includes(decimalSeparator) ? `${numberText}0` : numberText.replace(/\D/, '');
+  return numberText.includes(decimalSeparator)
+    ? `${numberText}0`
+    : numberText.replace(/\D/, '');
 }
 
 export function parseMoney(cell: Cell, notation: NumberNotation): number {
   const {numberText, sign} = splitNumberCell(cell);
-  const result = parseAmount(resolveSeparator(cell, numberText, notation), notation.currency);
+  const result = parseAmount(
+    resolveSeparator(cell, numberText, notation),
+    notation.currency,
+  );
   if (!result.isValid) {
     throw new RowRejection(result.message);
   }
   if (sign && !notation.currencySigns.has(sign)) {
-    throw new RowRejection(`This amount is in ${sign}, but your prices are in ${notation.currency}`);
+    throw new RowRejection(
+      `This amount is in ${sign}, but your prices are in ${notation.currency}`,
+    );
   }
   return result.amount;
 }

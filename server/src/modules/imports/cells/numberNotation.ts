@@ -1,4 +1,7 @@
-import {SINGLE_GROUP_NUMBER, splitDecimalNumber} from '@dueback/domain/money/parseAmount';
+import {
+  SINGLE_GROUP_NUMBER,
+  splitDecimalNumber,
+} from '@dueback/domain/money/parseAmount';
 
 import type {MappedColumn} from '../columns/mapColumns';
 import {findHeaderCurrencySign} from '../columns/matchHeaders';
@@ -6,16 +9,26 @@ import type {SheetRow} from '../file/sheets';
 import {type NumberNotation, splitNumberCell} from './numberCells';
 
 function listCurrencySigns(currency: string): string[] {
-  const symbols = (['symbol', 'narrowSymbol'] as const).flatMap(currencyDisplay =>
-    new Intl.NumberFormat('en', {style: 'currency', currency, currencyDisplay})
-      .formatToParts(0)
-      .filter(part => part.type === 'currency')
-      .map(part => part.value),
+  const symbols = (['symbol', 'narrowSymbol'] as const).flatMap(
+    currencyDisplay =>
+      new Intl.NumberFormat('en', {
+        style: 'currency',
+        currency,
+        currencyDisplay,
+      })
+        .formatToParts(0)
+        .filter(part => part.type === 'currency')
+        .map(part => part.value),
   );
   const countryCode = currency.slice(0, 2);
   return [
     currency,
-    ...symbols.flatMap(symbol => [symbol, `${symbol}.`, countryCode + symbol, currency.charAt(0) + symbol]),
+    ...symbols.flatMap(symbol => [
+      symbol,
+      `${symbol}.`,
+      countryCode + symbol,
+      currency.charAt(0) + symbol,
+    ]),
     ...(currency === 'CHF' ? ['Fr.'] : []),
   ];
 }
@@ -33,7 +46,9 @@ function inferDecimalSeparator(numberText: string): string | undefined {
   return lastSeparator === '.' ? ',' : '.';
 }
 
-function getOnlyElement<Element>(elements: ReadonlySet<Element>): Element | undefined {
+function getOnlyElement<Element>(
+  elements: ReadonlySet<Element>,
+): Element | undefined {
   return elements.size === 1 ? [...elements][0] : undefined;
 }
 
@@ -50,12 +65,18 @@ export function inferNumberNotation(
   const signs = new Set<string | undefined>();
   for (const {index, header, location} of moneyColumns) {
     const headerSign = location ? undefined : findHeaderCurrencySign(header);
-      const cells = rows.map(row => row.cells[index] ?? '').filter(cell => !(cell instanceof Date) && /\d/.test(String(cell)));
-      for (const cell of cells) {
-        const {numberText, sign} = splitNumberCell(cell);
-        signs.add(sign ?? headerSign);
-        separators.add(typeof cell === 'string' ? inferDecimalSeparator(numberText) : undefined);
-      }
+    const cells = rows
+      .map(row => row.cells[index] ?? '')
+      .filter(cell => !(cell instanceof Date) && /\d/.test(String(cell)));
+    for (const cell of cells) {
+      const {numberText, sign} = splitNumberCell(cell);
+      signs.add(sign ?? headerSign);
+      separators.add(
+        typeof cell === 'string'
+          ? inferDecimalSeparator(numberText)
+          : undefined,
+      );
+    }
   }
   separators.delete(undefined);
   const ownSigns = listCurrencySigns(currency);

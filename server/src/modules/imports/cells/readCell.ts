@@ -3,7 +3,8 @@ import type {Cell, SheetRow} from '../file/sheets';
 import {abbreviateCell, RowRejection} from './rowRejection';
 import {isPlaceholder} from './textCells';
 
-const FORMULA_ERROR = /^#(?:N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|ERROR!)$/;
+const FORMULA_ERROR =
+  /^#(?:N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|ERROR!)$/;
 
 export type CellParser<Value> = (cell: Cell) => Value;
 
@@ -30,12 +31,18 @@ export function readCell<Value>(
   }
 }
 
-export function findColumn(table: MappedTable, field: string): MappedColumn | undefined {
+export function findColumn(
+  table: MappedTable,
+  field: string,
+): MappedColumn | undefined {
   return table.mappedColumns.find(column => column.field === field);
 }
 
 export function assertRowAligned(table: MappedTable, row: SheetRow): void {
-  if (row.cells.length > table.headers.length || row.cellCount > table.maxCellCount) {
+  if (
+    row.cells.length > table.headers.length ||
+    row.cellCount > table.maxCellCount
+  ) {
     throw new RowRejection(
       'This row has more cells than the header. Put quotation marks around any value that contains a comma or semicolon',
     );

@@ -8,13 +8,22 @@ const MAX_QUOTED_LENGTH = 60;
 /** Rejects one row. `message` is written for users, without a final period. */
 export class RowRejection extends Error {}
 
-export function abbreviateCell(cell: Cell, maxLength = MAX_QUOTED_LENGTH): string {
-  const text = cell instanceof Date ? (cell.toJSON() ?? '').slice(0, 10) : String(cell);
-  const abbreviation = text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+export function abbreviateCell(
+  cell: Cell,
+  maxLength = MAX_QUOTED_LENGTH,
+): string {
+  const text =
+    cell instanceof Date ? (cell.toJSON() ?? '').slice(0, 10) : String(cell);
+  const abbreviation =
+    text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
   return abbreviation.replace(/\s+/g, ' ');
 }
 
-export function validateValue<Value>(schema: z.ZodType<Value>, value: unknown, messagePrefix = ''): Value {
+export function validateValue<Value>(
+  schema: z.ZodType<Value>,
+  value: unknown,
+  messagePrefix = '',
+): Value {
   const result = schema.safeParse(value);
   if (!result.success) {
     throw new RowRejection(messagePrefix + result.error.issues[0]?.message);

@@ -1,6 +1,9 @@
 import {foldText} from '@dueback/domain/text';
 
-import {escapeSpreadsheetText, unescapeSpreadsheetText} from '../../../csv/spreadsheetText';
+import {
+  escapeSpreadsheetText,
+  unescapeSpreadsheetText,
+} from '../../../csv/spreadsheetText';
 import type {Cell} from '../file/sheets';
 import {RowRejection} from './rowRejection';
 
@@ -24,7 +27,9 @@ export function isPlaceholder(cell: Cell): boolean {
 
 export function parseText(cell: Cell): string {
   if (cell instanceof Date) {
-    throw new RowRejection('The spreadsheet turned this into a date. Format the column as text and type it again');
+    throw new RowRejection(
+      'The spreadsheet turned this into a date. Format the column as text and type it again',
+    );
   }
   return unescapeSpreadsheetText(String(cell).replace(TEXT_FORMULA, '$1'));
 }
@@ -35,18 +40,24 @@ export function parseLine(cell: Cell): string {
 
 /** Parses text in which a leading apostrophe is always a spreadsheet's text marker. */
 export function parseToken(cell: Cell): string {
-  return typeof cell === 'string' && cell.startsWith("'") ? cell.slice(1) : parseText(cell);
+  return typeof cell === 'string' && cell.startsWith("'")
+    ? cell.slice(1)
+    : parseText(cell);
 }
 
 /** Protects the leading apostrophe of an exported `token` from `parseToken`. */
 export function escapeToken(token: string): string {
-  return token.startsWith("'") && escapeSpreadsheetText(token) === token ? `'${token}` : token;
+  return token.startsWith("'") && escapeSpreadsheetText(token) === token
+    ? `'${token}`
+    : token;
 }
 
 /** Parses a SKU or a phone number, whose digits a spreadsheet may have rounded. */
 export function parseIdentifier(cell: Cell): string {
   const isRounded =
-    typeof cell === 'number' ? cell >= MIN_ROUNDED_INTEGER : SCIENTIFIC_NOTATION.test(String(cell));
+    typeof cell === 'number'
+      ? cell >= MIN_ROUNDED_INTEGER
+      : SCIENTIFIC_NOTATION.test(String(cell));
   if (isRounded) {
     throw new RowRejection(
       'The spreadsheet turned this into a rounded number, so digits are lost. Format the column as text and type it again',
@@ -69,6 +80,12 @@ export function getNameKey(name: string): string {
 }
 
 /** Keeps `storedText` when the cell is empty or differs only in whitespace. */
-export function mergeText(storedText: string | null, text: string | undefined): string | null {
-  return text && collapseWhitespace(text) !== collapseWhitespace(storedText ?? '') ? text : storedText;
+export function mergeText(
+  storedText: string | null,
+  text: string | undefined,
+): string | null {
+  return text &&
+    collapseWhitespace(text) !== collapseWhitespace(storedText ?? '')
+    ? text
+    : storedText;
 }

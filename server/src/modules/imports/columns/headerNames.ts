@@ -22,25 +22,31 @@ const ITEM_HEADER_NAMES: HeaderNames<ItemField> = {
     name: 'title, item name, product name, product title, equipment name',
     sku: 'variant sku, item sku, product sku, item code, product code, stock code, item number, item no, article number, part number',
     category: 'categories, category name, item category',
-    units: 'qty, quantity, stock, count, inventory, on hand, quantity on hand, qty on hand, stock quantity, stock qty, total units, units in stock, inventory quantity, variant inventory qty, current quantity, new quantity',
+    units:
+      'qty, quantity, stock, count, inventory, on hand, quantity on hand, qty on hand, stock quantity, stock qty, total units, units in stock, inventory quantity, variant inventory qty, current quantity, new quantity',
     hourlyPrice: `${listPriceNames('hourly', 'hour')}, price hr, per hr`,
     dailyPrice: `${listPriceNames('daily', 'day')}, price, rate, unit price, rental price, rental rate, variant price, regular price`,
     weeklyPrice: `${listPriceNames('weekly', 'week')}, price wk, per wk`,
     depositAmount: 'deposit amount, security deposit, damage deposit, bond',
     bufferMinutes: 'buffer min, buffer mins, turnaround minutes',
     active: 'is active, enabled',
-    option: 'variant, variation, variant name, variation name, option, size, color, colour, option1 value, option2 value, option3 value',
+    option:
+      'variant, variation, variant name, variation name, option, size, color, colour, option1 value, option2 value, option3 value',
   },
   fallback: {
     name: 'item, product, equipment, article, model, item description, description',
     sku: 'code',
-    category: 'type, product type, product category, reporting category, group, department',
+    category:
+      'type, product type, product category, reporting category, group, department',
     units: 'in stock',
     location: 'location, store, branch',
   },
   layouts: [
     // Shopify
-    {signature: 'handle, url handle', names: {productId: 'handle, url handle', active: 'status'}},
+    {
+      signature: 'handle, url handle',
+      names: {productId: 'handle, url handle', active: 'status'},
+    },
     // WooCommerce
     {
       signature: 'regular price',
@@ -61,14 +67,16 @@ const CUSTOMER_HEADER_NAMES: HeaderNames<CustomerField> = {
     firstName: 'first, given name, forename',
     lastName: 'last, surname, family name',
     email: 'email address, mail, customer email, contact email',
-    phone: 'phone number, phone no, telephone, telephone number, tel, mobile, mobile phone, mobile number, cell, cell phone, customer phone, contact phone, contact number',
+    phone:
+      'phone number, phone no, telephone, telephone number, tel, mobile, mobile phone, mobile number, cell, cell phone, customer phone, contact phone, contact number',
     notes: 'note, memo, comment, comments, remarks',
   },
   fallback: {
     name: 'customer, client, display name',
     firstName: 'billing first name',
     lastName: 'billing last name',
-    company: 'company name, organization, organisation, default address company, billing company',
+    company:
+      'company name, organization, organisation, default address company, billing company',
     email: 'billing email',
     phone: 'default address phone, billing phone',
   },

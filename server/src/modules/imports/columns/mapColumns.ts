@@ -28,7 +28,10 @@ export function createMappingError(
 }
 
 /** Throws unless the file has a column for one of `fields`. */
-export function assertAnyField(table: MappedTable, fields: readonly string[]): void {
+export function assertAnyField(
+  table: MappedTable,
+  fields: readonly string[],
+): void {
   if (!table.columns.some(({target}) => fields.includes(target ?? ''))) {
     throw createMappingError(
       table,
@@ -38,7 +41,10 @@ export function assertAnyField(table: MappedTable, fields: readonly string[]): v
 }
 
 function assertDistinctTargets(table: MappedTable): void {
-  for (const [first, second] of groupBy(table.mappedColumns, column => column.value).values()) {
+  for (const [first, second] of groupBy(
+    table.mappedColumns,
+    column => column.value,
+  ).values()) {
     if (first && second && first.field !== 'option') {
       throw createMappingError(
         table,
@@ -49,10 +55,17 @@ function assertDistinctTargets(table: MappedTable): void {
 }
 
 /** A "Location" column often holds shelves, so it is matched only when `sample` names a location. */
-function isPlausibleTarget(target: ImportTarget, sample: string, targets: readonly ImportTarget[]): boolean {
+function isPlausibleTarget(
+  target: ImportTarget,
+  sample: string,
+  targets: readonly ImportTarget[],
+): boolean {
   return (
     target.field !== 'location' ||
-    targets.some(({location}) => location && normalizeHeader(location.name) === normalizeHeader(sample))
+    targets.some(
+      ({location}) =>
+        location && normalizeHeader(location.name) === normalizeHeader(sample),
+    )
   );
 }
 
@@ -64,33 +77,48 @@ export function mapColumns(
   columnMapping: ColumnMapping,
 ): MappedTable {
   const {headers, rows} = table;
-  const samples = headers.map((_header, index) =>
-    rows.find(row => (row.cells[index] ?? '') !== '')?.cells[index] ?? '',
+  const samples = headers.map(
+    (_header, index) =>
+      rows.find(row => (row.cells[index] ?? '') !== '')?.cells[index] ?? '',
   );
-  const matches = matchHeaders(headers.map(getOriginalHeader), index => samples[index] !== '');
+  const matches = matchHeaders(
+    headers.map(getOriginalHeader),
+    index => samples[index] !== '',
+  );
   const columns = headers.map((header, index): ImportColumn => {
     const sample = samples[index] ?? '';
     const match = matches[index];
     return {
       header,
       sample: abbreviateCell(sample),
-      target: match && isPlausibleTarget(match, String(sample), targets) ? match.value : null,
+      target:
+        match && isPlausibleTarget(match, String(sample), targets)
+          ? match.value
+          : null,
     };
   });
   for (const [header, target] of Object.entries(columnMapping)) {
     const column = columns[headers.indexOf(header)];
     if (!column) {
-      throw createMappingError({columns}, `The file has no column “${header}”.`);
+      throw createMappingError(
+        {columns},
+        `The file has no column “${header}”.`,
+      );
     }
     if (target !== null && !targets.some(({value}) => value === target)) {
-      throw createMappingError({columns}, `“${header}” can’t be imported as “${target}”: there is no such field.`);
+      throw createMappingError(
+        {columns},
+        `“${header}” can’t be imported as “${target}”: there is no such field.`,
+      );
     }
     column.target = target;
   }
-  const mappedColumns = columns.flatMap(({header, sample, target: value}, index) => {
-    const target = targets.find(candidate => candidate.value === value);
-    return target && sample ? [{...target, header, index}] : [];
-  });
+  const mappedColumns = columns.flatMap(
+    ({header, sample, target: value}, index) => {
+      const target = targets.find(candidate => candidate.value === value);
+      return target && sample ? [{...target, header, index}] : [];
+    },
+  );
   const mappedTable = {...table, columns, mappedColumns};
   assertDistinctTargets(mappedTable);
   return mappedTable;

@@ -13,10 +13,16 @@ import {CUSTOMER_FIELDS, type CustomerRow} from './readCustomerRow';
 type CustomerValues = Customer | CustomerRow;
 
 function serializeValues(values: CustomerValues): string {
-  return CUSTOMER_FIELDS.map(field => collapseWhitespace(values[field] ?? '')).join('\n');
+  return CUSTOMER_FIELDS.map(field =>
+    collapseWhitespace(values[field] ?? ''),
+  ).join('\n');
 }
 
-function getIndexKeys({name, email, phone}: CustomerValues): Record<'email' | 'phone' | 'name' | 'nameOnly', string> {
+function getIndexKeys({
+  name,
+  email,
+  phone,
+}: CustomerValues): Record<'email' | 'phone' | 'name' | 'nameOnly', string> {
   const nameKey = getNameKey(name ?? '');
   return {
     email: email ? `email ${email}` : '',
@@ -40,7 +46,10 @@ class CustomerIndex {
 
   removeCustomer(customer: Customer): void {
     for (const key of this.listKeys(customer)) {
-      this.customersByKey.set(key, this.getCustomers(key).filter(({id}) => id !== customer.id));
+      this.customersByKey.set(
+        key,
+        this.getCustomers(key).filter(({id}) => id !== customer.id),
+      );
     }
   }
 
@@ -49,16 +58,22 @@ class CustomerIndex {
     const keys = getIndexKeys(row);
     const emailMatches = this.getCustomers(keys.email);
     if (emailMatches.length > 0) {
-      const nameMatches = emailMatches.filter(customer => getIndexKeys(customer).name === keys.name);
+      const nameMatches = emailMatches.filter(
+        customer => getIndexKeys(customer).name === keys.name,
+      );
       return nameMatches.length > 0 ? nameMatches : emailMatches;
     }
     const phoneMatches = this.getCustomers(keys.phone).filter(
-      ({email, phone}) => !(email && row.email) && isSamePhoneNumber(phone ?? '', row.phone ?? ''),
+      ({email, phone}) =>
+        !(email && row.email) &&
+        isSamePhoneNumber(phone ?? '', row.phone ?? ''),
     );
     if (phoneMatches.length > 0) {
       return phoneMatches;
     }
-    return this.getCustomers(row.email || row.phone ? keys.nameOnly : keys.name);
+    return this.getCustomers(
+      row.email || row.phone ? keys.nameOnly : keys.name,
+    );
   }
 
   private getCustomers(key: string): Customer[] {
@@ -67,11 +82,17 @@ class CustomerIndex {
 
   private listKeys(customer: Customer): string[] {
     const {email, phone, name, nameOnly} = getIndexKeys(customer);
-    return email || phone ? [email, phone, name].filter(Boolean) : [name, nameOnly];
+    return email || phone
+      ? [email, phone, name].filter(Boolean)
+      : [name, nameOnly];
   }
 }
 
-function mergeCustomer(row: CustomerRow, before: Customer | undefined, businessId: string): PlannedRow<Customer> {
+function mergeCustomer(
+  row: CustomerRow,
+  before: Customer | undefined,
+  businessId: string,
+): PlannedRow<Customer> {
   const name = mergeText(before?.name ?? null, row.name);
   if (!name) {
     throw new RowRejection('A new customer needs a name');
@@ -88,7 +109,9 @@ function mergeCustomer(row: CustomerRow, before: Customer | undefined, businessI
   if (!before) {
     return {...change, outcome: 'created'};
   }
-  const hasChanged = CUSTOMER_FIELDS.some(field => before[field] !== after[field]);
+  const hasChanged = CUSTOMER_FIELDS.some(
+    field => before[field] !== after[field],
+  );
   return {...change, outcome: hasChanged ? 'updated' : 'unchanged'};
 }
 
@@ -103,7 +126,10 @@ export function matchCustomers(
   storedCustomers.forEach(customer => index.addCustomer(customer));
   const rowNumberById = new Map<string, number>();
 
-  function planRow(row: CustomerRow, before: Customer | undefined): PlannedRow<Customer> {
+  function planRow(
+    row: CustomerRow,
+    before: Customer | undefined,
+  ): PlannedRow<Customer> {
     const plannedRow = mergeCustomer(row, before, businessId);
     rowNumberById.set(plannedRow.after.id, row.rowNumber);
     if (before) {
@@ -115,13 +141,19 @@ export function matchCustomers(
 
   function findMatch(row: CustomerRow): Customer | undefined {
     const matches = index.findMatches(row);
-    const [match, otherMatch] = matches.filter(({id}) => !rowNumberById.has(id));
+    const [match, otherMatch] = matches.filter(
+      ({id}) => !rowNumberById.has(id),
+    );
     const identifier = row.email ?? row.name;
     if (otherMatch) {
-      throw new RowRejection(`Several of your customers match “${identifier}”. Change the one you mean in Customers`);
+      throw new RowRejection(
+        `Several of your customers match “${identifier}”. Change the one you mean in Customers`,
+      );
     }
     if (!match && matches[0]) {
-      throw new RowRejection(`“${identifier}” is the same customer as row ${rowNumberById.get(matches[0].id)}`);
+      throw new RowRejection(
+        `“${identifier}” is the same customer as row ${rowNumberById.get(matches[0].id)}`,
+      );
     }
     return match;
   }
@@ -132,7 +164,9 @@ export function matchCustomers(
     return customer && planRow(row, customer);
   });
   const identicalRowNumbers = new Set(rowNumberById.values());
-  const remainingRows = rows.filter(({rowNumber}) => !identicalRowNumbers.has(rowNumber));
+  const remainingRows = rows.filter(
+    ({rowNumber}) => !identicalRowNumbers.has(rowNumber),
+  );
   const otherRows = convertRows(
     [
       ...remainingRows.filter(row => row.email),

@@ -20,11 +20,27 @@ function formatValues(customer: Customer): Map<string, string> {
   );
 }
 
-export async function planCustomerImport(scope: BusinessScope, table: MappedTable): Promise<ImportPlan<Customer>> {
+export async function planCustomerImport(
+  scope: BusinessScope,
+  table: MappedTable,
+): Promise<ImportPlan<Customer>> {
   assertAnyField(table, ['name', 'firstName', 'lastName', 'company', 'email']);
   const rowErrors: RowError[] = [];
-  const customerRows = convertRows(table.rows, rowErrors, row => readCustomerRow(table, row));
+  const customerRows = convertRows(table.rows, rowErrors, row =>
+    readCustomerRow(table, row),
+  );
   const storedCustomers = await findCandidateCustomers(scope, customerRows);
-  const rows = matchCustomers(customerRows, storedCustomers, scope.businessId, rowErrors);
-  return {rows, rowErrors, warnings: [], foreignCurrencySign: null, formatValues};
+  const rows = matchCustomers(
+    customerRows,
+    storedCustomers,
+    scope.businessId,
+    rowErrors,
+  );
+  return {
+    rows,
+    rowErrors,
+    warnings: [],
+    foreignCurrencySign: null,
+    formatValues,
+  };
 }

@@ -29,7 +29,10 @@ function decodeText(content: Buffer): string {
   });
   const codec = CODEC_BY_ENCODING[encoding ?? ''];
   if (!codec) {
-    throw createInputError('file', 'This kind of file can’t be imported. Save it as CSV or .xlsx, without a password.');
+    throw createInputError(
+      'file',
+      'This kind of file can’t be imported. Save it as CSV or .xlsx, without a password.',
+    );
   }
   return iconv.decode(content, codec);
 }
@@ -38,7 +41,10 @@ function decodeText(content: Buffer): string {
 function findDelimiter(text: string): string {
   const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
   const splitRatios = DELIMITERS.map(delimiter => {
-    const {data} = Papa.parse<string[]>(sample, {delimiter, skipEmptyLines: true});
+    const {data} = Papa.parse<string[]>(sample, {
+      delimiter,
+      skipEmptyLines: true,
+    });
     return data.filter(cells => cells.length > 1).length / data.length;
   });
   const maxRatio = Math.max(...splitRatios);
@@ -46,7 +52,9 @@ function findDelimiter(text: string): string {
 }
 
 export function parseCsv(content: Buffer): Sheet[] {
-  const text = decodeText(content).replace(/\r\n?/g, '\n').replace(DELIMITER_DECLARATION, '');
+  const text = decodeText(content)
+    .replace(/\r\n?/g, '\n')
+    .replace(DELIMITER_DECLARATION, '');
   const collector = new RowCollector();
   Papa.parse<string[]>(text, {
     delimiter: findDelimiter(text),

@@ -23,12 +23,19 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-export function createSizeError(cause = 'The file holds too much data'): ApiError {
-  return new ApiError('payload_too_large', `${cause}. Remove what you don’t need, or split it into smaller files.`);
+export function createSizeError(
+  cause = 'The file holds too much data',
+): ApiError {
+  return new ApiError(
+    'payload_too_large',
+    `${cause}. Remove what you don’t need, or split it into smaller files.`,
+  );
 }
 
 export function createRowCountError(): ApiError {
-  return createSizeError(`The file has more than ${MAX_IMPORT_ROW_COUNT.toLocaleString('en')} rows`);
+  return createSizeError(
+    `The file has more than ${MAX_IMPORT_ROW_COUNT.toLocaleString('en')} rows`,
+  );
 }
 
 /** Collects the non-empty rows of a sheet, and throws as soon as they exceed a limit. */
@@ -39,17 +46,29 @@ export class RowCollector {
 
   addRow(values: readonly Cell[]): void {
     this.rowNumber += 1;
-    const trimmedValues = values.map(value => (typeof value === 'string' ? value.trim() : value));
-    const cells = trimmedValues.slice(0, trimmedValues.findLastIndex(value => value !== '') + 1);
+    const trimmedValues = values.map(value =>
+      typeof value === 'string' ? value.trim() : value,
+    );
+    const cells = trimmedValues.slice(
+      0,
+      trimmedValues.findLastIndex(value => value !== '') + 1,
+    );
     if (cells.length === 0) {
       return;
     }
-    this.rows.push({rowNumber: this.rowNumber, cells, cellCount: values.length});
+    this.rows.push({
+      rowNumber: this.rowNumber,
+      cells,
+      cellCount: values.length,
+    });
     this.totalCellCount += cells.length;
     if (this.rows.length > MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) {
       throw createRowCountError();
     }
-    if (cells.length > MAX_COLUMN_COUNT || this.totalCellCount > MAX_CELL_COUNT) {
+    if (
+      cells.length > MAX_COLUMN_COUNT ||
+      this.totalCellCount > MAX_CELL_COUNT
+    ) {
       throw createSizeError('The file has too many columns');
     }
   }

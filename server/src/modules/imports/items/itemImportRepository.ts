@@ -9,14 +9,23 @@ import {iterateBatches} from '../batches';
 import {updateChangedFields} from '../bulkUpdateRepository';
 import {filterByOutcome, type PlannedRow} from '../importPlan';
 import {type CatalogueItem, listCategories} from './catalogueRepository';
-import {listChangedStock, listChangedTiers, UPDATABLE_ITEM_FIELDS} from './itemChanges';
+import {
+  listChangedStock,
+  listChangedTiers,
+  UPDATABLE_ITEM_FIELDS,
+} from './itemChanges';
 
 type ItemRows = readonly PlannedRow<CatalogueItem>[];
 
 /** New categories follow the stored ones, in the order of the file. */
-async function insertMissingCategories(transaction: BusinessScope, rows: ItemRows): Promise<void> {
+async function insertMissingCategories(
+  transaction: BusinessScope,
+  rows: ItemRows,
+): Promise<void> {
   const {database, businessId} = transaction;
-  const nameById = new Map(rows.map(({after}) => [after.categoryId, after.categoryName]));
+  const nameById = new Map(
+    rows.map(({after}) => [after.categoryId, after.categoryName]),
+  );
   let nextSort = 0;
   for (const {id, sort} of await listCategories(transaction)) {
     nameById.delete(id);
@@ -33,9 +42,17 @@ async function insertMissingCategories(transaction: BusinessScope, rows: ItemRow
   }
 }
 
-async function insertItems({database, businessId}: BusinessScope, rows: ItemRows): Promise<void> {
+async function insertItems(
+  {database, businessId}: BusinessScope,
+  rows: ItemRows,
+): Promise<void> {
   for (const batch of iterateBatches(rows)) {
-    const items = batch.map(({after: {categoryName, stock, priceTiers, ...fields}}) => ({...fields, businessId}));
+    const items = batch.map(
+      ({after: {categoryName, stock, priceTiers, ...fields}}) => ({
+        ...fields,
+        businessId,
+      }),
+    );
     await database.insertInto('items').values(items).execute();
   }
 }
@@ -44,28 +61,47 @@ async function insertItems({database, businessId}: BusinessScope, rows: ItemRows
  * Inserts before it deletes. The insert's shared lock on the item makes a
  * concurrent price edit wait, while sales of the item continue.
  */
-async function writePriceTiers({database, businessId}: BusinessScope, rows: ItemRows): Promise<void> {
+async function writePriceTiers(
+  {database, businessId}: BusinessScope,
+  rows: ItemRows,
+): Promise<void> {
   for (const batch of iterateBatches(rows)) {
-    const tiers = batch.flatMap(listChangedTiers).map(tier => ({...tier, id: createId(), businessId}));
+    const tiers = batch
+      .flatMap(listChangedTiers)
+      .map(tier => ({...tier, id: createId(), businessId}));
     for (const tierBatch of iterateBatches(tiers)) {
       await database.insertInto('priceTiers').values(tierBatch).execute();
     }
     const storedItemIds = new Set(batch.map(({before}) => before?.id));
     const replacements = tiers.filter(({itemId}) => storedItemIds.has(itemId));
-    for (const group of groupBy(replacements, tier => `${tier.locationId}:${tier.unit}`).values()) {
+    for (const group of groupBy(
+      replacements,
+      tier => `${tier.locationId}:${tier.unit}`,
+    ).values()) {
       await database
         .deleteFrom('priceTiers')
         .where('businessId', '=', businessId)
-        .where('itemId', 'in', group.map(({itemId}) => itemId))
-        .where(sql<boolean>`location_id <=> ${group[0]?.locationId} and unit = ${group[0]?.unit}`)
+        .where(
+          'itemId',
+          'in',
+          group.map(({itemId}) => itemId),
+        )
+        .where(
+          sql<boolean>`location_id <=> ${group[0]?.locationId} and unit = ${group[0]?.unit}`,
+        )
         // FIELD keeps the optimizer from building a key range for each pair of item and id.
-        .where(sql<boolean>`field(id, ${sql.join(group.map(({id}) => id))}) = 0`)
+        .where(
+          sql<boolean>`field(id, ${sql.join(group.map(({id}) => id))}) = 0`,
+        )
         .execute();
     }
   }
 }
 
-async function writeStock(transaction: BusinessScope, rows: ItemRows): Promise<void> {
+async function writeStock(
+  transaction: BusinessScope,
+  rows: ItemRows,
+): Promise<void> {
   for (const batch of iterateBatches(rows)) {
     await upsertStock(transaction, batch.flatMap(listChangedStock));
   }
@@ -75,12 +111,22 @@ async function writeStock(transaction: BusinessScope, rows: ItemRows): Promise<v
  * The rows that a sale locks are written last and in a sale's order, stock by
  * item id and then items, so that a sale waits only for the end of the import.
  */
-export async function writeItems(transaction: BusinessScope, rows: ItemRows): Promise<void> {
+export async function writeItems(
+  transaction: BusinessScope,
+  rows: ItemRows,
+): Promise<void> {
   const createdRows = filterByOutcome(rows, 'created');
-  const updatedRows = filterByOutcome(rows, 'updated').sort((left, right) => (left.after.id < right.after.id ? -1 : 1));
+  const updatedRows = filterByOutcome(rows, 'updated').sort((left, right) =>
+    left.after.id < right.after.id ? -1 : 1,
+  );
   await insertMissingCategories(transaction, [...createdRows, ...updatedRows]);
   await insertItems(transaction, createdRows);
   await writePriceTiers(transaction, [...createdRows, ...updatedRows]);
   await writeStock(transaction, [...createdRows, ...updatedRows]);
-  await updateChangedFields(transaction, 'items', UPDATABLE_ITEM_FIELDS, updatedRows);
+  await updateChangedFields(
+    transaction,
+    'items',
+    UPDATABLE_ITEM_FIELDS,
+    updatedRows,
+  );
 }

@@ -25,9 +25,14 @@ export interface StoredCatalogue {
 
 /** The hash keeps a generated SKU apart from any that the owner assigns later. */
 function generateSku(name: string, usedSkus: Set<string>): string {
-  const prefix = foldText(name).replace(/[^a-z\d]/g, '').slice(0, SKU_PREFIX_LENGTH) || 'item';
+  const prefix =
+    foldText(name)
+      .replace(/[^a-z\d]/g, '')
+      .slice(0, SKU_PREFIX_LENGTH) || 'item';
   for (let attemptIndex = 0; ; attemptIndex += 1) {
-    const hash = createHash('sha256').update(`${attemptIndex}:${name}`).digest('hex');
+    const hash = createHash('sha256')
+      .update(`${attemptIndex}:${name}`)
+      .digest('hex');
     const sku = `${prefix}-${hash.slice(0, SKU_HASH_LENGTH)}`;
     if (!usedSkus.has(sku)) {
       usedSkus.add(sku);
@@ -41,7 +46,12 @@ function mergeEntries<Entry>(
   entries: readonly Entry[],
   isSameEntry: (left: Entry, right: Entry) => boolean,
 ): Entry[] {
-  return [...storedEntries.filter(stored => !entries.some(entry => isSameEntry(stored, entry))), ...entries];
+  return [
+    ...storedEntries.filter(
+      stored => !entries.some(entry => isSameEntry(stored, entry)),
+    ),
+    ...entries,
+  ];
 }
 
 /** Matches the rows that have a SKU first, and the others against the names that result. */
@@ -51,12 +61,25 @@ export function matchItems(
   rowErrors: RowError[],
 ): PlannedRow<CatalogueItem>[] {
   const itemBySku = new Map(items.map(item => [getKey(item.sku), item]));
-  const categoryByName = new Map(categories.map(category => [getKey(collapseWhitespace(category.name)), category]));
-  const usedSkus = new Set([...items, ...rows].map(({sku}) => foldText(sku ?? '')));
+  const categoryByName = new Map(
+    categories.map(category => [
+      getKey(collapseWhitespace(category.name)),
+      category,
+    ]),
+  );
+  const usedSkus = new Set(
+    [...items, ...rows].map(({sku}) => foldText(sku ?? '')),
+  );
   const rowNumberByItemId = new Map<string, number>();
 
-  function resolveCategory({categoryName}: ItemRow, before?: CatalogueItem): {id: string; name: string} {
-    if (before && mergeText(before.categoryName, categoryName) === before.categoryName) {
+  function resolveCategory(
+    {categoryName}: ItemRow,
+    before?: CatalogueItem,
+  ): {id: string; name: string} {
+    if (
+      before &&
+      mergeText(before.categoryName, categoryName) === before.categoryName
+    ) {
       return {id: before.categoryId, name: before.categoryName};
     }
     const name = categoryName ?? DEFAULT_CATEGORY_NAME;
@@ -65,7 +88,10 @@ export function matchItems(
     return category;
   }
 
-  function planRow(row: ItemRow, before: CatalogueItem | undefined): PlannedRow<CatalogueItem> {
+  function planRow(
+    row: ItemRow,
+    before: CatalogueItem | undefined,
+  ): PlannedRow<CatalogueItem> {
     const earlierRowNumber = before && rowNumberByItemId.get(before.id);
     if (earlierRowNumber) {
       throw new RowRejection(
@@ -76,7 +102,9 @@ export function matchItems(
     }
     const name = mergeText(before?.name ?? null, row.name);
     if (!name) {
-      throw new RowRejection(`No item has the SKU “${row.sku}”, and a new item needs a name`);
+      throw new RowRejection(
+        `No item has the SKU “${row.sku}”, and a new item needs a name`,
+      );
     }
     const category = resolveCategory(row, before);
     const after: CatalogueItem = {
@@ -97,22 +125,36 @@ export function matchItems(
     if (!before) {
       return {...change, outcome: 'created'};
     }
-    return {...change, outcome: hasItemChanged(change) ? 'updated' : 'unchanged'};
+    return {
+      ...change,
+      outcome: hasItemChanged(change) ? 'updated' : 'unchanged',
+    };
   }
 
   const skuRows = convertRows(rows, rowErrors, row =>
     row.sku ? planRow(row, itemBySku.get(getKey(row.sku))) : undefined,
   );
-  const itemsByName = groupBy([...itemBySku.values()], item => getNameKey(item.name));
-  const nameRows = convertRows(rows.filter(row => !row.sku), rowErrors, row => {
-    const nameKey = getNameKey(row.name ?? '');
-    const [match, otherMatch] = itemsByName.get(nameKey) ?? [];
-    if (otherMatch) {
-      throw new RowRejection(`Several items are named “${row.name}”. Add the SKU of the one you mean`);
-    }
-    const plannedRow = planRow({...row, name: match?.name ?? row.name}, match);
-    itemsByName.set(nameKey, [plannedRow.after]);
-    return plannedRow;
-  });
+  const itemsByName = groupBy([...itemBySku.values()], item =>
+    getNameKey(item.name),
+  );
+  const nameRows = convertRows(
+    rows.filter(row => !row.sku),
+    rowErrors,
+    row => {
+      const nameKey = getNameKey(row.name ?? '');
+      const [match, otherMatch] = itemsByName.get(nameKey) ?? [];
+      if (otherMatch) {
+        throw new RowRejection(
+          `Several items are named “${row.name}”. Add the SKU of the one you mean`,
+        );
+      }
+      const plannedRow = planRow(
+        {...row, name: match?.name ?? row.name},
+        match,
+      );
+      itemsByName.set(nameKey, [plannedRow.after]);
+      return plannedRow;
+    },
+  );
   return [...skuRows, ...nameRows];
 }

@@ -20,7 +20,9 @@ export interface VariantReader {
 
 export function createVariantReader(table: MappedTable): VariantReader {
   const nameColumn = findColumn(table, 'name');
-  const optionColumns = table.mappedColumns.filter(({field}) => field === 'option');
+  const optionColumns = table.mappedColumns.filter(
+    ({field}) => field === 'option',
+  );
 
   function getText(row: SheetRow, field: string): string {
     const column = findColumn(table, field);
@@ -40,30 +42,47 @@ export function createVariantReader(table: MappedTable): VariantReader {
   /** WooCommerce refers to a parent by its SKU or as "id:12". */
   function findParentRow(row: SheetRow): SheetRow | undefined {
     const parentId = getText(row, 'parentId');
-    return (rowsBySku.get(parentId) ?? rowsByProductId.get(parentId.replace(/^id:/, '')))?.[0];
+    return (rowsBySku.get(parentId) ??
+      rowsByProductId.get(parentId.replace(/^id:/, '')))?.[0];
   }
 
   const parentRows = new Set(table.rows.map(findParentRow));
 
   function findProductRow(row: SheetRow): SheetRow | undefined {
-    return findParentRow(row) ?? rowsByProductId.get(getText(row, 'productId'))?.find(candidate => getText(candidate, 'name'));
+    return (
+      findParentRow(row) ??
+      rowsByProductId
+        .get(getText(row, 'productId'))
+        ?.find(candidate => getText(candidate, 'name'))
+    );
   }
 
   function isItemRow(row: SheetRow): boolean {
     const hasOnlyProductId =
       getText(row, 'productId') !== '' &&
-      table.mappedColumns.every(({field, index}) => field === 'productId' || (row.cells[index] ?? '') === '');
+      table.mappedColumns.every(
+        ({field, index}) =>
+          field === 'productId' || (row.cells[index] ?? '') === '',
+      );
     return !hasOnlyProductId && !parentRows.has(row);
   }
 
   function readOptions(row: SheetRow): string[] {
-    const isOnlyVariant = !getText(row, 'productId') && rowsByName.get(getText(row, 'name'))?.length === 1;
+    const isOnlyVariant =
+      !getText(row, 'productId') &&
+      rowsByName.get(getText(row, 'name'))?.length === 1;
     return (
       optionColumns
         // The attributes of a WooCommerce product without a parent only describe it.
-        .filter(({header}) => !/^attribute/i.test(header) || getText(row, 'parentId'))
+        .filter(
+          ({header}) => !/^attribute/i.test(header) || getText(row, 'parentId'),
+        )
         .flatMap(column => readCell(row, column, parseLine) ?? [])
-        .filter(option => option !== SHOPIFY_DEFAULT_OPTION && !(option === SQUARE_DEFAULT_OPTION && isOnlyVariant))
+        .filter(
+          option =>
+            option !== SHOPIFY_DEFAULT_OPTION &&
+            !(option === SQUARE_DEFAULT_OPTION && isOnlyVariant),
+        )
     );
   }
 
@@ -72,7 +91,9 @@ export function createVariantReader(table: MappedTable): VariantReader {
       readCell(findParentRow(row) ?? row, nameColumn, parseLine) ??
       readCell(findProductRow(row) ?? row, nameColumn, parseLine);
     const optionText = readOptions(row).join(' / ');
-    return name && optionText && !name.endsWith(` ${optionText}`) ? `${name} (${optionText})` : name;
+    return name && optionText && !name.endsWith(` ${optionText}`)
+      ? `${name} (${optionText})`
+      : name;
   }
 
   return {findProductRow, isItemRow, readName};
