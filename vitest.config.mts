@@ -14,8 +14,6 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{server,dev}/**/*.test.ts'],
-          // Child processes of the server inherit this, and run from TypeScript source.
-          execArgv: ['--import', 'tsx'],
           testTimeout: 120_000,
           hookTimeout: 120_000,
           expect: {poll: {timeout: 20_000}},

@@ -8,6 +8,9 @@ import {parseConfig} from '../src/config';
 import {createLogger} from '../src/logger';
 import {startServer} from '../src/server';
 
+// The import process inherits these arguments, and runs from TypeScript source.
+process.execArgv.push('--import', 'tsx');
+
 /**
  * Runs the real server on a temporary database for the calling test file.
  * The returned object is filled in before the first test.

@@ -60,7 +60,7 @@ export interface RowPreview {
   outcome: RowOutcome;
   name: string;
   /** The changes of an updated row; the values of any other. */
-  description: string;
+  details: string[];
 }
 
 export interface ImportResult {

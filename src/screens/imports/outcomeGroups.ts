@@ -6,7 +6,7 @@ export interface OutcomeRow {
   rowNumber: number;
   /** Undefined for a rejected row. */
   name?: string;
-  description: string;
+  details: string[];
 }
 
 interface OutcomeGroup {
@@ -45,7 +45,7 @@ export function listOutcomeGroups(result: ImportResult): OutcomeGroup[] {
       rowCount: result.rowErrors.length,
       rows: result.rowErrors.map(({rowNumber, message}) => ({
         rowNumber,
-        description: message,
+        details: [message],
       })),
     },
   ];

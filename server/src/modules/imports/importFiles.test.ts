@@ -1,4 +1,4 @@
-import {zipSync} from 'fflate';
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import iconv from 'iconv-lite';
 import {beforeEach, describe, expect, it} from 'vitest';
 
@@ -35,6 +35,7 @@ describe('a file gives the same item', () => {
     ['in UTF-16', iconv.encode(FILE.replaceAll(';', '\t'), 'utf16')],
     ['in big-endian UTF-16 without a mark', iconv.encode(FILE, 'utf16be')],
     ['below a title', `Items\nWinter, 2027\n\n${FILE}`],
+    ['above a line of dashes', `${FILE}-----;---`],
     ['with a declared delimiter', `sep=;\r\n${FILE}`],
     [
       'with other headers',
@@ -57,6 +58,33 @@ describe('a file gives the same item', () => {
     );
 
     expect(await store.listItems()).toMatchObject(EXPECTED_ITEMS);
+  });
+});
+
+describe('a workbook cell', () => {
+  it('keeps the leading zeros of its format', async () => {
+    await store.importItems(
+      await createWorkbook([HEADERS, ['Pulk', {value: 412, format: '00000'}]]),
+    );
+
+    expect(await store.listItems()).toMatchObject([{sku: '00412'}]);
+  });
+
+  it('rejects its row when its formula failed', async () => {
+    const path = 'xl/worksheets/sheet1.xml';
+    const entries = unzipSync(await createWorkbook([HEADERS, ['Pulk', 'P']]));
+    entries[path] = strToU8(
+      strFromU8(entries[path]).replace(
+        '</row></sheetData>',
+        '<c r="D2" t="e"><v>#N/A</v></c>$&',
+      ),
+    );
+
+    const {rowErrors} = await store.importItems(zipSync(entries));
+
+    expect(rowErrors[0].message).toBe(
+      'Deposit “#N/A”: A formula in the spreadsheet failed.',
+    );
   });
 });
 

@@ -84,7 +84,7 @@ export function summarizePlan<Entity extends {name: string}>(
         rowNumber: row.rowNumber,
         outcome: row.outcome,
         name: row.after.name,
-        description: describeRow(row, plan).join(' · '),
+        details: describeRow(row, plan),
       })),
     columns: table.columns,
     warnings: [...table.warnings, ...plan.warnings],

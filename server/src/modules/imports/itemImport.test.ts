@@ -72,7 +72,7 @@ describe('a row', () => {
         rowNumber: 2,
         outcome: 'updated',
         name: 'Tent',
-        description: 'Daily price: $18.50 → $20.00',
+        details: ['Daily price: $18.50 → $20.00'],
       },
     ]);
   });
@@ -111,6 +111,7 @@ describe('a row', () => {
     ['Tarp,T-2,1.200,2', 'could be thousands or decimals'],
     ['Tarp,T-2,1,€2', 'This amount is in €, but your prices are in USD.'],
     ['Tarp,1.23E+11,1,2', 'turned this into a rounded number'],
+    ['Tarp,T-2,1,1.23E+03', 'Scientific notation may have rounded'],
     ['Tarp,#REF!,1,2', 'A formula in the spreadsheet failed.'],
     ['Tarp,T-2,1,2,50', 'more cells than the header'],
     [',T-2,1,2', 'a new item needs a name'],

@@ -47,7 +47,7 @@ export function ImportFooter({
         <Notice tone="error" message={describeImportError(importError)} />
       ) : null}
       {changedRowCount > 0 && preview.rowErrors.length > 0 && (
-        <Text variant="caption" align="center">
+        <Text variant="captionStrong" color="error" align="center">
           {formatCount(preview.rowErrors.length, 'rejected row')} will be left
           out.
         </Text>

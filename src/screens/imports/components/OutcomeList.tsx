@@ -10,7 +10,7 @@ import {List} from '../../../components/List';
 import {Notice} from '../../../components/Notice';
 import {Column, Row} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import type {Tone} from '../../../theme/theme';
+import {spacing, type Tone} from '../../../theme/theme';
 import {listOutcomeGroups, type OutcomeRow} from '../outcomeGroups';
 import {OutcomeTab} from './OutcomeTab';
 
@@ -29,11 +29,16 @@ function OutcomeListRow({
         </Row>
         <Column flex={1} gap="none">
           {row.name ? <Text variant="strong">{row.name}</Text> : null}
-          {row.description ? (
-            <Text variant={row.name ? 'caption' : 'body'}>
-              {row.description}
-            </Text>
-          ) : null}
+          <Row gap="none" isWrapping style={styles.details}>
+            {row.details.map(detail => (
+              <Text
+                key={detail}
+                variant={row.name ? 'caption' : 'body'}
+                style={styles.detail}>
+                {detail}
+              </Text>
+            ))}
+          </Row>
         </Column>
       </Row>
       <Divider />
@@ -110,4 +115,8 @@ export function OutcomeList({
   );
 }
 
-const styles = StyleSheet.create({rowNumber: {minWidth: 68}});
+const styles = StyleSheet.create({
+  rowNumber: {minWidth: 68},
+  details: {columnGap: spacing.lg},
+  detail: {flexShrink: 1},
+});

@@ -8,7 +8,7 @@ import {
 
 import type {Cell} from '../file/sheets';
 import {RowRejection} from './rowRejection';
-import {parseToken} from './textCells';
+import {parseToken, SCIENTIFIC_NOTATION} from './textCells';
 
 const SPREADSHEET_PRECISION = 15;
 /** A binary fraction's error, as in 19.990000000000002. */
@@ -29,7 +29,7 @@ export function splitNumberCell(
   const {numberText, sign} = splitCurrencySign(parseToken(cell));
   if (FLOATING_POINT_NOISE.test(numberText)) {
     return {
-      numberText: `${Number(numberText).toPrecision(SPREADSHEET_PRECISION)}`,
+      numberText: Number(numberText).toPrecision(SPREADSHEET_PRECISION),
       sign,
     };
   }
@@ -53,8 +53,17 @@ function resolveSeparator(
     : numberText.replace(/\D/, '');
 }
 
+function assertNotRounded(numberText: string): void {
+  if (SCIENTIFIC_NOTATION.test(numberText)) {
+    throw new RowRejection(
+      'Scientific notation may have rounded this number. Format the column as a number and save the file again',
+    );
+  }
+}
+
 export function parseMoney(cell: Cell, notation: NumberNotation): number {
   const {numberText, sign} = splitNumberCell(cell);
+  assertNotRounded(numberText);
   const result = parseAmount(
     resolveSeparator(cell, numberText, notation),
     notation.currency,
@@ -72,6 +81,7 @@ export function parseMoney(cell: Cell, notation: NumberNotation): number {
 
 export function parseCount(cell: Cell, notation: NumberNotation): number {
   const {numberText, sign} = splitNumberCell(cell);
+  assertNotRounded(numberText);
   if (/^[-−(]\d/.test(numberText)) {
     throw new RowRejection('This number cannot be negative');
   }

@@ -9,7 +9,7 @@ import {RowRejection} from './rowRejection';
 
 /** A spreadsheet keeps 15 significant digits. */
 const MIN_ROUNDED_INTEGER = 1e15;
-const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i;
+export const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i;
 /** The form ="007", with which some programs protect leading zeros. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
 const PLACEHOLDER = /^(?:[-–—]+|n\/a|null)$/i;
@@ -76,7 +76,9 @@ export function parseBoolean(cell: Cell): boolean {
 
 /** Names with the same key are the same name to a reader. */
 export function getNameKey(name: string): string {
-  return collapseWhitespace(foldText(name));
+  return collapseWhitespace(foldText(name))
+    .replace(/[‘’]/g, "'")
+    .replace(/[–—]/g, '-');
 }
 
 /** Keeps `storedText` when the cell is empty or differs only in whitespace. */

@@ -69,7 +69,7 @@ const CUSTOMER_HEADER_NAMES: HeaderNames<CustomerField> = {
     email: 'email address, mail, customer email, contact email',
     phone:
       'phone number, phone no, telephone, telephone number, tel, mobile, mobile phone, mobile number, cell, cell phone, customer phone, contact phone, contact number',
-    notes: 'note, memo, comment, comments, remarks',
+    notes: 'note, memo',
   },
   fallback: {
     name: 'customer, client, display name',
@@ -79,6 +79,7 @@ const CUSTOMER_HEADER_NAMES: HeaderNames<CustomerField> = {
       'company name, organization, organisation, default address company, billing company',
     email: 'billing email',
     phone: 'default address phone, billing phone',
+    notes: 'comment, comments, remarks',
   },
   layouts: [],
 };

@@ -1,7 +1,8 @@
-import {createInputError} from '@dueback/domain/api/errors';
-import {unzipSync} from 'fflate';
+import {ApiError, createInputError} from '@dueback/domain/api/errors';
+import {strFromU8, strToU8, type Unzipped, unzipSync, zipSync} from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
+import {convertToDisplayedText, listPaddedLengths} from './displayedText';
 import {type Cell, createSizeError, RowCollector, type Sheet} from './sheets';
 
 const MAX_XML_BYTES = 40 * 1024 * 1024;
@@ -13,20 +14,41 @@ function rejectWorkbook(): never {
   );
 }
 
-/** Reads only the archive's directory. The workbook reader inflates no entry beyond the size declared there. */
-function measureXmlBytes(content: Buffer): number {
+/** Checks each entry's declared size before inflating it. No entry inflates beyond that size. */
+function extractXmlEntries(content: Buffer): Unzipped {
   let byteCount = 0;
   try {
-    unzipSync(content, {
+    return unzipSync(content, {
       filter({name, size, originalSize}) {
-        byteCount += name.includes('.xml') ? Math.max(size, originalSize) : 0;
-        return false;
+        const isXml = name.includes('.xml');
+        byteCount += isXml ? Math.max(size, originalSize) : 0;
+        if (byteCount > MAX_XML_BYTES) {
+          throw createSizeError();
+        }
+        return isXml;
       },
     });
-  } catch {
+  } catch (error) {
+    if (error instanceof ApiError) {
+      throw error;
+    }
     rejectWorkbook();
   }
-  return byteCount;
+}
+
+function prepareWorkbook(content: Buffer): ArrayBuffer {
+  const entries = extractXmlEntries(content);
+  const paddedLengths = listPaddedLengths(
+    strFromU8(entries['xl/styles.xml'] ?? new Uint8Array()),
+  );
+  for (const [name, bytes] of Object.entries(entries)) {
+    if (name.startsWith('xl/worksheets/')) {
+      entries[name] = strToU8(
+        convertToDisplayedText(strFromU8(bytes), paddedLengths),
+      );
+    }
+  }
+  return zipSync(entries, {level: 0}).buffer as ArrayBuffer;
 }
 
 function convertCell(value: unknown): Cell {
@@ -36,10 +58,7 @@ function convertCell(value: unknown): Cell {
 }
 
 export async function parseWorkbook(content: Buffer): Promise<Sheet[]> {
-  if (measureXmlBytes(content) > MAX_XML_BYTES) {
-    throw createSizeError();
-  }
-  const sheets = await readXlsxFile(new Uint8Array(content).buffer).catch(
+  const sheets = await readXlsxFile(prepareWorkbook(content)).catch(
     rejectWorkbook,
   );
   return sheets.map(({sheet, data}) => {

@@ -5,6 +5,8 @@ import {MAX_IMPORT_ROW_COUNT} from '@dueback/domain/limits';
 export const HEADER_SEARCH_ROW_COUNT = 30;
 const MAX_COLUMN_COUNT = 1000;
 const MAX_CELL_COUNT = 2_000_000;
+/** A row of such cells, as "-----", counts as empty. */
+const RULE_TEXT = /^[-=_*`~]*$/;
 
 /** Only a workbook has numbers and dates. An empty cell is empty text. */
 export type Cell = string | number | Date;
@@ -53,7 +55,7 @@ export class RowCollector {
       0,
       trimmedValues.findLastIndex(value => value !== '') + 1,
     );
-    if (cells.length === 0) {
+    if (cells.every(cell => RULE_TEXT.test(String(cell)))) {
       return;
     }
     this.rows.push({
