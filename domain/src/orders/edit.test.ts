@@ -195,6 +195,19 @@ describe('staff without the discount permission', () => {
     expect(() => setDraftQuantity(10)).toThrow('not allowed to give discounts');
   });
 
+  it('can remove a coupon that precedes a manual discount', () => {
+    const order = createDraft({
+      coupon: createCoupon(),
+      manualDiscount: {type: 'percent', value: 50},
+    });
+    const input = {version: order.version, removeCoupon: true};
+
+    expect(
+      editOrder(order, input, [], createContext({user: RESTRICTED_STAFF}))
+        .total,
+    ).toBe(1000);
+  });
+
   it("can remove units from a colleague's discounted draft", () => {
     expect(setDraftQuantity(1).discountTotal).toBe(1000);
   });

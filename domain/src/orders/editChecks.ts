@@ -114,6 +114,7 @@ export function assertDiscountGrowthAllowed(
     user &&
     order.channel === 'in_store' &&
     order.status === 'draft' &&
+    editedOrder.discountTotal > order.discountTotal &&
     editedOrder.manualDiscountAmount > order.manualDiscountAmount
   ) {
     assertCanGiveDiscount(user);

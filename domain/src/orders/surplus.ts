@@ -1,4 +1,4 @@
-/** Returns money that the store holds beyond what the order requires. This never changes sales. */
+/** Sends money back to the tenders that brought it in. This never changes sales. */
 import {sumBy} from '../collections';
 import {
   type Account,
