@@ -136,6 +136,17 @@ describe('4 units when 3 exist', () => {
   });
 });
 
+it('lets staff find an externalRef typed in lower case', async () => {
+  await storefront.postOrder({externalRef: 'WEB-1'});
+
+  const {data} = await store.api.get('/orders', {
+    locationId: store.location.id,
+    search: 'web-1',
+  });
+
+  expect(data).toMatchObject([{externalRef: 'WEB-1'}]);
+});
+
 it('reserves nothing for an unpaid order', async () => {
   await storefront.postOrder({payment: null});
 
