@@ -106,10 +106,11 @@ async function bookOnline(rental: RentalContext, cart: Cart): Promise<Order> {
   const storefront = await authenticateApiKey(admin, apiKey);
   const {total} = await calculateQuote(storefront, cart);
   const providerRef = `PAY-${random.pickInteger(10_000_000, 99_999_999)}`;
+  const {name, email, phone} = random.pickElement(customers);
   const {order} = await importOnlineOrder(storefront, {
     ...cart,
     externalRef: rental.createExternalRef(),
-    customer: random.pickElement(customers),
+    customer: {name, email, phone},
     payment:
       plan.bookingType === 'paid_online' ? {amount: total, providerRef} : null,
   });
