@@ -1,11 +1,17 @@
 import {ApiError} from '@dueback/domain/api/errors';
 import type {OrderContext} from '@dueback/domain/orders/context';
 import {cancelTender} from '@dueback/domain/orders/payments';
+import {
+  applyReaderOutcome,
+  READER_DISCONNECTED_MESSAGE,
+  type ReaderOutcome,
+} from '@dueback/domain/orders/readerOutcome';
 import {assertTenderPending} from '@dueback/domain/orders/settlement';
 import type {OrderRecord, Tender} from '@dueback/domain/orders/types';
 
 import type {BusinessContext} from '../../context';
 import {enqueueJob} from '../../jobs/jobRepository';
+import {changeOrder} from '../orders/orderService';
 import {getOperation, updateOperation} from './operationRepository';
 import type {TenderJobPayload} from './readerQueue';
 
@@ -35,4 +41,25 @@ export async function cancelReaderTender(
     await enqueueJob(transaction, ABORT_JOB_TYPE, payload);
   }
   return order;
+}
+
+/** Changes nothing when another instance has sent the payment meanwhile. */
+export async function failUnsentPayment(
+  context: BusinessContext,
+  {orderId, tenderId}: TenderJobPayload,
+): Promise<void> {
+  const outcome: ReaderOutcome = {
+    type: 'not_started',
+    failureReason: READER_DISCONNECTED_MESSAGE,
+  };
+  await changeOrder(
+    context,
+    orderId,
+    async (order, orderContext, transaction) => {
+      const {serviceId} = await getOperation(transaction, tenderId);
+      return serviceId
+        ? order
+        : applyReaderOutcome(order, tenderId, outcome, orderContext);
+    },
+  );
 }

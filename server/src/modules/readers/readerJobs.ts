@@ -11,7 +11,8 @@ import type {Job} from '../../jobs/jobRepository';
 import {calculateBackoffMs, type JobResult} from '../../jobs/jobRunner';
 import {TRANSACTION_TIMEOUT_MS} from '../../terminal/paymentTerminal';
 import {type Attempt, loadAttempt, recordOutcome} from './operationState';
-import type {TenderJobPayload} from './readerQueue';
+import {failUnsentPayment} from './readerCancellation';
+import {PAYMENT_JOB_TYPE, type TenderJobPayload} from './readerQueue';
 
 const QUEUE_POLL_INTERVAL_MS = 250;
 const STATUS_POLL_INTERVAL_MS = 5000;
@@ -85,6 +86,12 @@ async function obtainOutcome(
   return queryOutcome(context, attempt);
 }
 
+/** After an outage the customer has left, and the reader would ask the next one for a card. */
+function hasPaymentExpired(context: BusinessContext, job: Job): boolean {
+  const ageMs = context.getCurrentTime().getTime() - job.createdAt.getTime();
+  return job.type === PAYMENT_JOB_TYPE && ageMs >= TRANSACTION_TIMEOUT_MS;
+}
+
 /** Sends a payment or refund, and runs again until its outcome is certain. */
 export async function settleTender(
   context: BusinessContext,
@@ -92,11 +99,15 @@ export async function settleTender(
   signal: AbortSignal,
 ): Promise<JobResult> {
   const payload = job.payload as TenderJobPayload;
-  const attempt = await loadAttempt(context, payload, {canSend: true, signal});
+  const canSend = !hasPaymentExpired(context, job);
+  const attempt = await loadAttempt(context, payload, {canSend, signal});
   if (attempt === 'settled') {
     return;
   }
   if (attempt === 'queued') {
+    if (!canSend) {
+      await failUnsentPayment(context, payload);
+    }
     return {retryAfterMs: QUEUE_POLL_INTERVAL_MS};
   }
   const outcome = await obtainOutcome(context, attempt);

@@ -1,8 +1,10 @@
+import {subMinutes} from 'date-fns';
 import {describe, expect, it} from 'vitest';
 
 import {buildPayment, createStore} from '../../../../test/api/storeFixture';
 import {payByReader} from '../../../../test/api/terminalFixture';
 import {setUpReaderStore} from '../../../test/readerStore';
+import {createPayment} from '../payments/paymentService';
 
 const fixture = setUpReaderStore();
 const {payNewOrder, startPayment, getNetAmounts, waitUntilSettled} = fixture;
@@ -30,6 +32,25 @@ describe('a reader payment', () => {
       status: 'draft',
       payments: [{status: 'failed', failureReason: '210 Not enough balance'}],
     });
+  });
+
+  it('is not sent after waiting through an outage', async () => {
+    const {context} = fixture.server;
+    const {user} = fixture.store.login;
+    const earlierContext = {
+      ...context,
+      user,
+      businessId: user.businessId,
+      getCurrentTime: () => subMinutes(context.getCurrentTime(), 3),
+    };
+    const payment = buildPayment(await fixture.createDraft(), {method: 'card'});
+
+    const order = await waitUntilSettled(
+      await createPayment(earlierContext, payment),
+    );
+
+    expect(order.tenders).toMatchObject([{status: 'failed'}]);
+    expect(fixture.simulator.requests).toEqual([]);
   });
 
   it.each([
