@@ -14,6 +14,7 @@ import {readIdempotentRequest} from './idempotentRequest';
 import {createRequestLimiters} from './rateLimit';
 import {readJsonBody, readMultipartBody} from './requestBody';
 import type {Access, ContextByAccess, Route} from './route';
+import {sendJson} from './sendJson';
 
 async function sendResult(response: Response, result: unknown): Promise<void> {
   if (response.headersSent) {
@@ -24,7 +25,7 @@ async function sendResult(response: Response, result: unknown): Promise<void> {
   } else if (result === undefined) {
     response.status(204).end();
   } else {
-    response.json(result);
+    await sendJson(response, result);
   }
 }
 
