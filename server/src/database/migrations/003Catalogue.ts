@@ -22,6 +22,7 @@ export const catalogueMigration = createTablesMigration({
     active BOOLEAN NOT NULL,
     UNIQUE KEY by_sku (business_id, sku),
     KEY by_name (business_id, name),
+    KEY by_buffer (business_id, buffer_minutes, active),
     FOREIGN KEY (category_id) REFERENCES categories (id)`,
 
   item_photos: `

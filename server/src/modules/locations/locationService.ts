@@ -34,6 +34,16 @@ export async function requireLocation(
   return location;
 }
 
+/** Throws as `requireLocation` does. The user's own locations were read with the request's session, so they need no query. */
+export async function authorizeLocation(
+  context: BusinessContext,
+  locationId: string,
+): Promise<void> {
+  if (!context.user?.locationIds.includes(locationId)) {
+    await requireLocation(context, locationId);
+  }
+}
+
 export async function assertLocationsExist(
   scope: BusinessScope,
   locationIds: readonly string[],

@@ -2,7 +2,7 @@
 import {isDeepStrictEqual} from 'node:util';
 
 import type {OrderRecord} from '@dueback/domain/orders/types';
-import {type Insertable, type Selectable, sql} from 'kysely';
+import {type Insertable, sql} from 'kysely';
 
 import type {BusinessScope} from '../../context';
 import type {Tables} from '../../database/tables';
@@ -14,54 +14,26 @@ import {
   formatNullableInstant,
   parseNullableInstant,
 } from '../../database/values';
+import {
+  type ArrayTable,
+  ORDER_ARRAY_TABLES,
+  selectOrderElements,
+} from './orderElementQuery';
 
-export const ORDER_ARRAY_TABLES = [
-  'orderLines',
-  'unitReturns',
-  'adjustments',
-  'tenders',
-  'payments',
-  'orderHistory',
-] as const;
-
-type ArrayTable = (typeof ORDER_ARRAY_TABLES)[number];
 type ArrayRows = {[Table in ArrayTable]: Insertable<Tables[Table]>[]};
-type ElementColumns<Table extends ArrayTable> = Omit<
-  Selectable<Tables[Table]>,
-  keyof OrderChildColumns
->;
-
-async function readElements<Table extends ArrayTable>(
-  {database, businessId}: BusinessScope,
-  table: Table,
-  orderId: string,
-): Promise<ElementColumns<Table>[]> {
-  const rows: OrderChildColumns[] = await database
-    .selectFrom<ArrayTable>(table)
-    .selectAll()
-    .where('businessId', '=', businessId)
-    .where('orderId', '=', orderId)
-    .orderBy('rowIndex')
-    .execute();
-  return rows.map(
-    ({businessId: _businessId, orderId: _orderId, rowIndex, ...columns}) =>
-      columns as ElementColumns<Table>,
-  );
-}
 
 export async function readOrderArrays(
   scope: BusinessScope,
   orderId: string,
 ): Promise<Pick<OrderRecord, OrderArrayName>> {
-  const [lines, returns, adjustments, tenders, payments, history] =
-    await Promise.all([
-      readElements(scope, 'orderLines', orderId),
-      readElements(scope, 'unitReturns', orderId),
-      readElements(scope, 'adjustments', orderId),
-      readElements(scope, 'tenders', orderId),
-      readElements(scope, 'payments', orderId),
-      readElements(scope, 'orderHistory', orderId),
-    ]);
+  const {
+    orderLines: lines,
+    unitReturns: returns,
+    adjustments,
+    tenders,
+    payments,
+    orderHistory: history,
+  } = await selectOrderElements(scope, orderId);
   return {
     lines: lines.map(({priceTiersJson, ...row}) => ({
       ...row,
@@ -143,17 +115,18 @@ export async function writeOrderArrays(
       (row, index) => !isDeepStrictEqual(row, previousRows?.[table][index]),
     );
     const [firstRow] = changedRows;
-    if (firstRow) {
+    if (!firstRow) {
+      continue;
+    }
+    let insert = database.insertInto(table).values(changedRows);
+    if (previousRows?.[table][firstRow.rowIndex]) {
       const updates = Object.keys(firstRow).map(column => [
         column,
         sql`values(${sql.ref(column)})`,
       ]);
-      await database
-        .insertInto(table)
-        .values(changedRows)
-        .onDuplicateKeyUpdate(Object.fromEntries(updates))
-        .execute();
+      insert = insert.onDuplicateKeyUpdate(Object.fromEntries(updates));
     }
+    await insert.execute();
   }
   if (previous && current.lines.length < previous.lines.length) {
     await database

@@ -2,7 +2,6 @@ import type {
   OrderCounts,
   OrderListQuery,
   OrderStatusFilter,
-  OrderSummary,
 } from '@dueback/domain/api/orders';
 import type {Page, PageQuery} from '@dueback/domain/api/pagination';
 import {getListDirection} from '@dueback/domain/orders/listing';
@@ -15,15 +14,15 @@ import {
 } from 'kysely';
 
 import type {BusinessScope} from '../../context';
-import {selectPage} from '../../database/pagination';
 import type {Tables} from '../../database/tables';
 import {
   selectFirstMatchingTerm,
   selectMatchingCustomerIds,
 } from '../customers/customerSearchRepository';
-import {convertOrderHeader, ORDER_HEADER_COLUMNS} from './orderRepository';
-
-export type StoredOrderSummary = Omit<OrderSummary, 'hasShortage'>;
+import {
+  selectSummaryPage,
+  type StoredOrderSummary,
+} from './orderSummaryRepository';
 
 const buildCondition = expressionBuilder<Tables, 'orders'>();
 
@@ -100,49 +99,6 @@ async function buildSearchCondition(
     'in',
     database.selectFrom(matches.as('matches')).select('id'),
   );
-}
-
-export async function selectSummaryPage(
-  {database, businessId}: BusinessScope,
-  conditions: Expression<SqlBool>[],
-  pageQuery: PageQuery,
-  direction: 'asc' | 'desc',
-): Promise<Page<StoredOrderSummary>> {
-  const query = database
-    .selectFrom('orders')
-    .leftJoin('customers', 'customers.id', 'orders.customerId')
-    .select(ORDER_HEADER_COLUMNS)
-    .select([
-      'couponId',
-      'affiliateId',
-      'listAt',
-      'lineSummary',
-      'balanceDue',
-      'depositHeld',
-      'depositDue',
-      'amountDue',
-      'refundDue',
-      'refundPending',
-      'customers.name',
-      'customers.email',
-      'customers.phone',
-    ])
-    .where('orders.businessId', '=', businessId)
-    .where(buildCondition.and(conditions));
-  const page = await selectPage(query, pageQuery, {
-    column: 'orders.listAt',
-    columnType: 'instant',
-    idColumn: 'orders.id',
-    direction,
-    getValue: row => row.listAt,
-  });
-  const data = page.data.map(({listAt, name, email, phone, ...row}) => ({
-    ...row,
-    ...convertOrderHeader(row),
-    customer:
-      row.customerId && name ? {id: row.customerId, name, email, phone} : null,
-  }));
-  return {...page, data};
 }
 
 export async function selectOrderPage(

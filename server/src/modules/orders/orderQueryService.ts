@@ -15,14 +15,11 @@ import type {OrderRecord} from '@dueback/domain/orders/types';
 import type {BusinessContext, StaffContext} from '../../context';
 import {readSnapshot} from '../../database/transaction';
 import {findCustomerContact} from '../customers/customerRepository';
-import {requireLocation} from '../locations/locationService';
+import {authorizeLocation} from '../locations/locationService';
 import {findBookedItemStock} from '../stock/availabilityService';
-import {
-  countActiveOrders,
-  selectOrderPage,
-  type StoredOrderSummary,
-} from './orderListRepository';
+import {countActiveOrders, selectOrderPage} from './orderListRepository';
 import {findOrder} from './orderRepository';
+import type {StoredOrderSummary} from './orderSummaryRepository';
 
 /** Adds the customer and the current shortages to a stored order. */
 export async function buildOrderResponse(
@@ -73,10 +70,9 @@ export async function addShortageFlags(
       ...orderIds.filter(id => listOrderShortages(id, stocks, now).length > 0),
     );
   }
-  const data = page.data.map(order => ({
-    ...order,
-    hasShortage: shortOrderIds.includes(order.id),
-  }));
+  const data = page.data.map(order =>
+    Object.assign(order, {hasShortage: shortOrderIds.includes(order.id)}),
+  );
   return {...page, data};
 }
 
@@ -84,7 +80,7 @@ export async function listOrders(
   context: StaffContext,
   query: OrderListQuery,
 ): Promise<Page<OrderSummary>> {
-  await requireLocation(context, query.locationId);
+  await authorizeLocation(context, query.locationId);
   const page = await selectOrderPage(context, query, context.getCurrentTime());
   return addShortageFlags(context, page);
 }
@@ -93,6 +89,6 @@ export async function getOrderCounts(
   context: StaffContext,
   locationId: string,
 ): Promise<OrderCounts> {
-  await requireLocation(context, locationId);
+  await authorizeLocation(context, locationId);
   return countActiveOrders(context, locationId, context.getCurrentTime());
 }

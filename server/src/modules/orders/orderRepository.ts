@@ -41,20 +41,6 @@ export const ORDER_HEADER_COLUMNS = [
   'orders.updatedAt',
 ] as const;
 
-type ConvertedHeaderField = 'startAt' | 'endAt' | 'createdAt' | 'updatedAt';
-
-export function convertOrderHeader(
-  row: Record<ConvertedHeaderField, Date> & {number: number},
-): Pick<OrderRecord, ConvertedHeaderField | 'number'> {
-  return {
-    number: String(row.number),
-    startAt: row.startAt.toISOString(),
-    endAt: row.endAt.toISOString(),
-    createdAt: row.createdAt.toISOString(),
-    updatedAt: row.updatedAt.toISOString(),
-  };
-}
-
 async function readOrder(
   scope: BusinessScope,
   id: string,
@@ -84,7 +70,11 @@ async function readOrder(
   const {termsJson, warningsJson, ...columns} = row;
   return {
     ...columns,
-    ...convertOrderHeader(row),
+    number: String(row.number),
+    startAt: row.startAt.toISOString(),
+    endAt: row.endAt.toISOString(),
+    createdAt: row.createdAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
     terms: JSON.parse(termsJson),
     warnings: JSON.parse(warningsJson),
     confirmedAt: formatNullableInstant(row.confirmedAt),

@@ -17,13 +17,13 @@ import {
 import {groupBy} from '@dueback/domain/collections';
 
 import type {StaffContext} from '../../context';
-import {requireLocation} from '../locations/locationService';
+import {authorizeLocation} from '../locations/locationService';
 import {attachReservations} from '../stock/availabilityService';
+import {findContendedItems} from '../stock/shortageRepository';
 import {
   findOrderReferencesById,
   selectOrderReferencePage,
 } from './orderReferenceRepository';
-import {findContendedItems} from './shortageRepository';
 
 interface ShortBooking {
   stock: NamedStock;
@@ -36,7 +36,11 @@ async function findShortBookings(
   {locationId, orderId}: ShortageListQuery,
   now: Date,
 ): Promise<ShortBooking[]> {
-  const items = await findContendedItems(context, locationId, orderId);
+  const items = await findContendedItems(
+    context,
+    locationId,
+    orderId ? [orderId] : undefined,
+  );
   const stockByItem = await attachReservations(context, locationId, items);
   return items
     .flatMap(item => {
@@ -71,7 +75,7 @@ export async function listShortOrders(
   context: StaffContext,
   query: ShortageListQuery,
 ): Promise<Page<ShortOrder> & ListPreview<ShortOrder>> {
-  await requireLocation(context, query.locationId);
+  await authorizeLocation(context, query.locationId);
   const now = context.getCurrentTime();
   const bookingsByOrder = groupBy(
     await findShortBookings(context, query, now),

@@ -2,11 +2,11 @@ import type {OrderListPreview} from '@dueback/domain/api/planning';
 import {type RawBuilder, sql, type SqlBool} from 'kysely';
 
 import type {BusinessScope} from '../../context';
+import {buildStatusCondition} from '../orders/orderListRepository';
 import {
-  buildStatusCondition,
   selectSummaryPage,
   type StoredOrderSummary,
-} from '../orders/orderListRepository';
+} from '../orders/orderSummaryRepository';
 
 export const PREVIEW_ROW_COUNT = 5;
 

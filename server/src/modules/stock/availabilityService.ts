@@ -4,23 +4,23 @@ import type {
 } from '@dueback/domain/api/catalogue';
 import {requireFound} from '@dueback/domain/api/errors';
 import {
+  addBuffer,
   calculateAvailableUnits,
   getOccupiedInterval,
   type ItemStock,
+  type Reservation,
 } from '@dueback/domain/availability/availability';
-import {MAX_PAGE_SIZE} from '@dueback/domain/limits';
 import {assertValidRentalPeriod} from '@dueback/domain/orders/lines';
 import type {RentalPeriod} from '@dueback/domain/time/rentalPeriod';
 import {max as findLatestDate} from 'date-fns/max';
 
 import type {BusinessContext} from '../../context';
-import {requireLocation} from '../locations/locationService';
-import {
-  findBookedItemUnits,
-  findReservationsByItem,
-} from './reservationRepository';
+import {authorizeLocation} from '../locations/locationService';
+import {findReservationsByItem} from './reservationRepository';
+import {findContendedItems} from './shortageRepository';
 import {
   findStockedItems,
+  getMaxBufferMinutes,
   lockStockRows,
   type StockedItem,
 } from './stockRepository';
@@ -59,15 +59,57 @@ export async function lockItemStock(
   );
 }
 
-/** Returns the stock of every item that the orders, all at `locationId`, have booked. */
+/** Returns the stock of every item that the orders, all at `locationId`, have booked and that can be short. */
 export async function findBookedItemStock(
   context: BusinessContext,
   locationId: string,
   orderIds: readonly string[],
 ): Promise<ItemStock[]> {
   const rows =
-    orderIds.length > 0 ? await findBookedItemUnits(context, orderIds) : [];
+    orderIds.length > 0
+      ? await findContendedItems(context, locationId, orderIds)
+      : [];
   return [...(await attachReservations(context, locationId, rows)).values()];
+}
+
+interface AvailabilityRequest {
+  locationId: string;
+  period: RentalPeriod;
+  now: Date;
+}
+
+/** Returns the reservations that can overlap the period with a buffer of up to `maxBufferMinutes`. */
+function findCompetingReservations(
+  context: BusinessContext,
+  {locationId, period, now}: AvailabilityRequest,
+  maxBufferMinutes: number,
+  itemIds?: readonly string[],
+): Promise<Map<string, Reservation[]>> {
+  return findReservationsByItem(context, {
+    locationId,
+    itemIds,
+    releasedAfter: findLatestDate([period.startAt, now]),
+    startedBy: findLatestDate([
+      getOccupiedInterval(period, maxBufferMinutes).endMs,
+      now,
+    ]),
+  });
+}
+
+function countAvailableUnits(
+  items: readonly StockedItem[],
+  reservationsByItem: ReadonlyMap<string, Reservation[]>,
+  {period, now}: AvailabilityRequest,
+): ItemAvailability[] {
+  const interval = getOccupiedInterval(period, 0);
+  return items.map(({itemId, units, bufferMinutes}) => ({
+    itemId,
+    availableUnits: calculateAvailableUnits(
+      {units, reservations: reservationsByItem.get(itemId) ?? []},
+      addBuffer(interval, bufferMinutes),
+      now,
+    ),
+  }));
 }
 
 /** Returns one entry for each of `items`, in the same order. */
@@ -80,30 +122,30 @@ export async function calculateItemAvailability(
   if (items.length === 0) {
     return [];
   }
-  const now = context.getCurrentTime();
-  const maxBufferMinutes = items.reduce(
-    (max, item) => Math.max(max, item.bufferMinutes),
-    0,
+  const request = {locationId, period, now: context.getCurrentTime()};
+  const reservationsByItem = await findCompetingReservations(
+    context,
+    request,
+    Math.max(...items.map(item => item.bufferMinutes)),
+    items.map(item => item.itemId),
   );
-  const reservationsByItem = await findReservationsByItem(context, {
-    locationId,
-    // For more than a page of items, reading the whole location is faster than a long IN list.
-    itemIds:
-      items.length > MAX_PAGE_SIZE ? undefined : items.map(item => item.itemId),
-    releasedAfter: findLatestDate([period.startAt, now]),
-    startedBy: findLatestDate([
-      getOccupiedInterval(period, maxBufferMinutes).endMs,
-      now,
-    ]),
-  });
-  return items.map(({itemId, units, bufferMinutes}) => ({
-    itemId,
-    availableUnits: calculateAvailableUnits(
-      {units, reservations: reservationsByItem.get(itemId) ?? []},
-      getOccupiedInterval(period, bufferMinutes),
-      now,
+  return countAvailableUnits(items, reservationsByItem, request);
+}
+
+/** Reads the stock and the reservations of the whole location concurrently. */
+async function calculateLocationAvailability(
+  context: BusinessContext,
+  locationId: string,
+  period: RentalPeriod,
+): Promise<ItemAvailability[]> {
+  const request = {locationId, period, now: context.getCurrentTime()};
+  const [items, reservationsByItem] = await Promise.all([
+    findStockedItems(context, locationId),
+    getMaxBufferMinutes(context).then(maxBufferMinutes =>
+      findCompetingReservations(context, request, maxBufferMinutes),
     ),
-  }));
+  ]);
+  return countAvailableUnits(items, reservationsByItem, request);
 }
 
 export async function listAvailability(
@@ -112,11 +154,14 @@ export async function listAvailability(
 ): Promise<{data: ItemAvailability[]}> {
   const period = {startAt: from, endAt: to};
   assertValidRentalPeriod(period, 'to');
-  await requireLocation(context, locationId);
-  const items = await findStockedItems(context, locationId, itemId);
-  if (itemId) {
-    requireFound(items[0], 'Item');
+  await authorizeLocation(context, locationId);
+  if (!itemId) {
+    return {
+      data: await calculateLocationAvailability(context, locationId, period),
+    };
   }
+  const items = await findStockedItems(context, locationId, itemId);
+  requireFound(items[0], 'Item');
   return {
     data: await calculateItemAvailability(context, locationId, items, period),
   };

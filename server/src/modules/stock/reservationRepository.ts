@@ -54,28 +54,6 @@ export async function findReservationsByItem(
   return groupBy(reservations, reservation => reservation.itemId);
 }
 
-/** Returns the units of each item that one of `orderIds` has booked. `orderIds` must not be empty. */
-export function findBookedItemUnits(
-  {database, businessId}: BusinessScope,
-  orderIds: readonly string[],
-): Promise<{itemId: string; units: number}[]> {
-  return database
-    .selectFrom('reservations')
-    .leftJoin('stock', join =>
-      join
-        .onRef('stock.locationId', '=', 'reservations.locationId')
-        .onRef('stock.itemId', '=', 'reservations.itemId'),
-    )
-    .select([
-      'reservations.itemId',
-      sql<number>`coalesce(stock.units, 0)`.as('units'),
-    ])
-    .distinct()
-    .where('reservations.businessId', '=', businessId)
-    .where('reservations.orderId', 'in', orderIds)
-    .execute();
-}
-
 export async function insertReservations(
   {database, businessId}: BusinessScope,
   locationId: string,

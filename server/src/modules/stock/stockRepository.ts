@@ -60,6 +60,19 @@ export function findStockedItems(
   ).execute();
 }
 
+/** Returns the longest buffer of the business's items. */
+export async function getMaxBufferMinutes({
+  database,
+  businessId,
+}: BusinessScope): Promise<number> {
+  const row = await database
+    .selectFrom('items')
+    .select(sql<number | null>`max(buffer_minutes)`.as('minutes'))
+    .where('businessId', '=', businessId)
+    .executeTakeFirstOrThrow();
+  return row.minutes ?? 0;
+}
+
 /**
  * Locks stock rows in item id order. Everything that takes or removes units
  * holds these locks from its check to its commit. `itemIds` must not be empty.

@@ -11,12 +11,13 @@ interface ContendedItem {
 
 /**
  * Returns the items whose reservations, whatever their times, exceed their
- * units: no other item can be short. With `orderId`, only that order's items.
+ * units: no other item can be short. With `orderIds`, which must not be
+ * empty, only the items of those orders.
  */
 export function findContendedItems(
   {database, businessId}: BusinessScope,
   locationId: string,
-  orderId?: string,
+  orderIds?: readonly string[],
 ): Promise<ContendedItem[]> {
   let totals = database
     .selectFrom('reservations')
@@ -24,14 +25,14 @@ export function findContendedItems(
     .where('businessId', '=', businessId)
     .where('locationId', '=', locationId)
     .groupBy('itemId');
-  if (orderId) {
+  if (orderIds) {
     totals = totals.where(
       'itemId',
       'in',
       database
         .selectFrom('reservations')
         .select('itemId')
-        .where('orderId', '=', orderId),
+        .where('orderId', 'in', orderIds),
     );
   }
   const units = sql<number>`coalesce(stock.units, 0)`;
