@@ -11,7 +11,7 @@ export function createWorkbook(rows) {
 export async function createImportStore(server, businessFields = {}) {
   const store = await createStore(server.apiUrl, {}, businessFields);
   const scope = {
-    database: server.context.database,
+    ...server.context,
     businessId: store.login.business.id,
   };
 

@@ -83,6 +83,7 @@ it('imports again after a timeout', async () => {
   await chooseFile([RESULT, TIMEOUT_ERROR, RESULT]);
   await pressButton('Import 1 item');
   await screen.findByText(/the import may have finished/);
+  await screen.findByRole('button', {name: 'Import 1 item', disabled: false});
 
   await pressButton('Import 1 item');
 

@@ -8,6 +8,7 @@ import {type ImportRequest, runImport} from './runImport';
 export interface ImportMessage {
   databaseUrl: string;
   businessId: string;
+  currentTime: Date;
   request: ImportRequest;
 }
 
@@ -20,11 +21,17 @@ export type ImportReply =
 async function createReply({
   databaseUrl,
   businessId,
+  currentTime,
   request,
 }: ImportMessage): Promise<ImportReply> {
   const database = createDatabase(createPool(databaseUrl));
   try {
-    return {result: await runImport({database, businessId}, request)};
+    return {
+      result: await runImport(
+        {database, businessId, getCurrentTime: () => currentTime},
+        request,
+      ),
+    };
   } catch (error) {
     return error instanceof ApiError
       ? {

@@ -57,11 +57,16 @@ async function runImportProcess(message: ImportMessage): Promise<ImportResult> {
  * no file blocks the server's event loop or exhausts its memory.
  */
 export function importFile(
-  {config, businessId}: StaffContext,
+  {config, businessId, getCurrentTime}: StaffContext,
   request: ImportRequest,
 ): Promise<ImportResult> {
   const result = queueTail.then(() =>
-    runImportProcess({databaseUrl: config.databaseUrl, businessId, request}),
+    runImportProcess({
+      databaseUrl: config.databaseUrl,
+      businessId,
+      currentTime: getCurrentTime(),
+      request,
+    }),
   );
   queueTail = Promise.allSettled([result]).then(() => undefined);
   return result;

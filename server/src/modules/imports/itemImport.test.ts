@@ -62,6 +62,16 @@ describe('a row', () => {
     ]);
   });
 
+  it('warns when it lowers the units', async () => {
+    await store.importItems(TENT_FILE);
+
+    const {warnings} = await store.importItems('SKU,Qty\n007,1');
+
+    expect(warnings).toEqual([
+      'This file lowers the units of 1 item, which can leave a booked order short.',
+    ]);
+  });
+
   it('previews its changes', async () => {
     await store.importItems(TENT_FILE);
 

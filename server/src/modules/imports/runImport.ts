@@ -6,7 +6,6 @@ import type {
 } from '@dueback/domain/api/imports';
 import {listImportTargets} from '@dueback/domain/imports/fields';
 
-import type {BusinessScope} from '../../context';
 import {incrementCounter} from '../../database/counters';
 import {isDatabaseError} from '../../database/errors';
 import {runTransaction} from '../../database/transaction';
@@ -18,7 +17,7 @@ import {planCustomerImport} from './customers/planCustomerImport';
 import {readSheets} from './file/readSheets';
 import {type ImportPlan, type PlannedRow, summarizePlan} from './importPlan';
 import {listUniquelyNamedLocations} from './items/catalogueRepository';
-import {writeItems} from './items/itemImportRepository';
+import {type ImportScope, writeItems} from './items/itemImportRepository';
 import {planItemImport} from './items/planItemImport';
 
 export interface ImportRequest extends ImportOptions {
@@ -27,11 +26,11 @@ export interface ImportRequest extends ImportOptions {
 }
 
 async function executePlan<Entity>(
-  scope: BusinessScope,
+  scope: ImportScope,
   {resource, dryRun}: ImportRequest,
-  createPlan: (planScope: BusinessScope) => Promise<ImportPlan<Entity>>,
+  createPlan: (planScope: ImportScope) => Promise<ImportPlan<Entity>>,
   writeRows: (
-    transaction: BusinessScope,
+    transaction: ImportScope,
     rows: readonly PlannedRow<Entity>[],
   ) => Promise<void>,
 ): Promise<ImportPlan<Entity>> {
@@ -58,7 +57,7 @@ async function executePlan<Entity>(
 }
 
 export async function runImport(
-  scope: BusinessScope,
+  scope: ImportScope,
   request: ImportRequest,
 ): Promise<ImportResult> {
   const {resource, content, columnMapping, locationId} = request;

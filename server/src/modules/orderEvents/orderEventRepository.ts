@@ -30,7 +30,7 @@ function getCounterName(locationId: string): string {
 
 /** Call it last in the transaction: it holds the location's event counter until the commit. */
 export async function insertOrderEvent(
-  transaction: BusinessContext,
+  transaction: BusinessScope & Pick<BusinessContext, 'getCurrentTime'>,
   locationId: string,
   event: Omit<StoredEvent, 'sequence'>,
 ): Promise<void> {

@@ -83,7 +83,7 @@ export async function changeStock(
     if (
       getCurrentStock(locationId).units < getPreviousStock(locationId).units
     ) {
-      await markStockReduced(transaction, locationId, change.itemId, now);
+      await markStockReduced(transaction, locationId, [change.itemId], now);
     }
     await insertOrderEvent(transaction, locationId, {
       type: 'stock_changed',

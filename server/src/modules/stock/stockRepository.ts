@@ -131,12 +131,13 @@ export async function lockOrCreateStockRows(
 export async function markStockReduced(
   {database, businessId}: BusinessScope,
   locationId: string,
-  itemId: string,
+  itemIds: readonly string[],
   reducedAt: Date,
 ): Promise<void> {
   await database
     .updateTable('stock')
     .set({reducedAt})
-    .where(builder => builder.and({businessId, locationId, itemId}))
+    .where(builder => builder.and({businessId, locationId}))
+    .where('itemId', 'in', itemIds)
     .execute();
 }

@@ -36,6 +36,16 @@ export function listChangedStock({
     .map(entry => ({...entry, itemId: after.id}));
 }
 
+export function listReducedStock(
+  change: ItemChange,
+): (StockEntry & {itemId: string})[] {
+  return listChangedStock(change).filter(entry =>
+    change.before?.stock.some(
+      stored => isSameLocation(stored, entry) && entry.units < stored.units,
+    ),
+  );
+}
+
 export function listChangedTiers({
   before,
   after,

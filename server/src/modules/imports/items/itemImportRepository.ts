@@ -2,9 +2,10 @@ import {createCategorySchema} from '@dueback/domain/api/catalogue';
 import {groupBy} from '@dueback/domain/collections';
 import {sql} from 'kysely';
 
-import type {BusinessScope} from '../../../context';
+import type {BusinessContext, BusinessScope} from '../../../context';
 import {createId} from '../../../database/ids';
-import {upsertStock} from '../../stock/stockRepository';
+import {insertOrderEvent} from '../../orderEvents/orderEventRepository';
+import {markStockReduced, upsertStock} from '../../stock/stockRepository';
 import {iterateBatches} from '../batches';
 import {updateChangedFields} from '../bulkUpdateRepository';
 import {filterByOutcome, type PlannedRow} from '../importPlan';
@@ -12,8 +13,12 @@ import {type CatalogueItem, listCategories} from './catalogueRepository';
 import {
   listChangedStock,
   listChangedTiers,
+  listReducedStock,
   UPDATABLE_ITEM_FIELDS,
 } from './itemChanges';
+
+export type ImportScope = BusinessScope &
+  Pick<BusinessContext, 'getCurrentTime'>;
 
 type ItemRows = readonly PlannedRow<CatalogueItem>[];
 
@@ -99,11 +104,23 @@ async function writePriceTiers(
 }
 
 async function writeStock(
-  transaction: BusinessScope,
+  transaction: ImportScope,
   rows: ItemRows,
 ): Promise<void> {
   for (const batch of iterateBatches(rows)) {
     await upsertStock(transaction, batch.flatMap(listChangedStock));
+    const reductions = groupBy(
+      batch.flatMap(listReducedStock),
+      entry => entry.locationId,
+    );
+    for (const [locationId, entries] of reductions) {
+      await markStockReduced(
+        transaction,
+        locationId,
+        entries.map(({itemId}) => itemId),
+        transaction.getCurrentTime(),
+      );
+    }
   }
 }
 
@@ -112,7 +129,7 @@ async function writeStock(
  * item id and then items, so that a sale waits only for the end of the import.
  */
 export async function writeItems(
-  transaction: BusinessScope,
+  transaction: ImportScope,
   rows: ItemRows,
 ): Promise<void> {
   const createdRows = filterByOutcome(rows, 'created');
@@ -129,4 +146,13 @@ export async function writeItems(
     UPDATABLE_ITEM_FIELDS,
     updatedRows,
   );
+  const locationIds = new Set(
+    rows.flatMap(listChangedStock).map(({locationId}) => locationId),
+  );
+  for (const locationId of [...locationIds].sort()) {
+    await insertOrderEvent(transaction, locationId, {
+      type: 'stock_changed',
+      orderId: null,
+    });
+  }
 }

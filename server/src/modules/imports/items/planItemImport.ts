@@ -24,6 +24,7 @@ import {
   iterateCatalogue,
   listCategories,
 } from './catalogueRepository';
+import {listReducedStock} from './itemChanges';
 import {
   DEFAULT_CATEGORY_NAME,
   matchItems,
@@ -94,6 +95,14 @@ function listWarnings(
   if (unpricedCount > 0) {
     warnings.push(
       `${formatCount(unpricedCount, 'new item')} can’t be rented until you set a price.`,
+    );
+  }
+  const reducedCount = rows.filter(
+    row => listReducedStock(row).length > 0,
+  ).length;
+  if (reducedCount > 0) {
+    warnings.push(
+      `This file lowers the units of ${formatCount(reducedCount, 'item')}, which can leave a booked order short.`,
     );
   }
   return warnings;
