@@ -27,13 +27,14 @@ function formatCounters(title: string, counters: Counters): string[] {
   ];
 }
 
-function formatOutcomes(outcomeCounts: Record<string, Counters>): string[] {
-  const counters = Object.values(outcomeCounts);
-  const acceptedCount = sumBy(counters, ({ok = 0}) => ok);
-  const totalCount = sumBy(counters.flatMap(Object.values), Number);
+export function countAcceptedOperations(result: SimulationResult): number {
+  return sumBy(Object.values(result.outcomeCounts), ({ok = 0}) => ok);
+}
+
+function formatOutcomes(result: SimulationResult): string[] {
   return [
-    `Accepted operations: ${acceptedCount} of ${totalCount}`,
-    ...listSortedEntries(outcomeCounts).map(
+    `Accepted operations: ${countAcceptedOperations(result)} of ${result.operationCount}`,
+    ...listSortedEntries(result.outcomeCounts).map(
       ([name, {ok = 0, ...refusalCounts}]) => {
         const refusals = listSortedEntries(refusalCounts)
           .map(([code, count]) => `${count} ${code}`)
@@ -63,7 +64,7 @@ function formatViolations(
 
 export function formatResult(result: SimulationResult): string {
   const sections = [
-    formatOutcomes(result.outcomeCounts),
+    formatOutcomes(result),
     formatCounters('Faults and retries', result.faultCounts),
     formatCounters('Errors that the servers logged', result.loggedErrorCounts),
     formatCounters('Stored records', result.recordCounts),

@@ -1,4 +1,4 @@
-/** Usage: npm run simulate -- [--seed 1] [--operations 2000] [--timeout-minutes 60] */
+/** Usage: npm run simulate -- [--seed 1] [--operations 2000] [--max-minutes 60] */
 import {parseArgs} from 'node:util';
 
 import {MINUTE_MS} from '@dueback/domain/time/constants';
@@ -8,13 +8,17 @@ import {formatResult} from './formatResult';
 import {runSimulation} from './runSimulation';
 
 const PROGRESS_INTERVAL = 1000;
-const MAX_TIMEOUT_MINUTES = 10_000;
+/** Keeps a run below the 30 simulated days after which the server prunes unpaid drafts. */
+const MAX_OPERATION_COUNT = 500_000;
+const MAX_WORKLOAD_MINUTES = 10_000;
+/** The time that the drain and the checks may take after `--max-minutes`. */
+const COMPLETION_TIMEOUT_MS = 15 * MINUTE_MS;
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
 const argumentsSchema = z.object({
   seed: positiveIntegerSchema.default(1),
-  operations: positiveIntegerSchema.default(2000),
-  'timeout-minutes': positiveIntegerSchema.max(MAX_TIMEOUT_MINUTES).default(60),
+  operations: positiveIntegerSchema.max(MAX_OPERATION_COUNT).default(2000),
+  'max-minutes': positiveIntegerSchema.max(MAX_WORKLOAD_MINUTES).default(60),
 });
 
 function parseArguments(): z.output<typeof argumentsSchema> {
@@ -22,7 +26,7 @@ function parseArguments(): z.output<typeof argumentsSchema> {
     options: {
       seed: {type: 'string'},
       operations: {type: 'string'},
-      'timeout-minutes': {type: 'string'},
+      'max-minutes': {type: 'string'},
     },
   });
   const result = argumentsSchema.safeParse(values);
@@ -32,14 +36,11 @@ function parseArguments(): z.output<typeof argumentsSchema> {
   return result.data;
 }
 
-function createStopSignal(timeoutMinutes: number): AbortSignal {
+function createAbortSignal(timeoutMs: number): AbortSignal {
   const controller = new AbortController();
   setTimeout(
-    () =>
-      controller.abort(
-        new Error(`Exceeded --timeout-minutes ${timeoutMinutes}`),
-      ),
-    timeoutMinutes * MINUTE_MS,
+    () => controller.abort(new Error(`No result after ${timeoutMs} ms`)),
+    timeoutMs,
   ).unref();
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => controller.abort(new Error(`Received ${signal}`)));
@@ -47,21 +48,22 @@ function createStopSignal(timeoutMinutes: number): AbortSignal {
   return controller.signal;
 }
 
+function formatProgress(operationCount: number): string {
+  return `${operationCount} operations, ${Math.round(process.uptime())} s`;
+}
+
 async function main(): Promise<void> {
-  const {
-    seed,
-    operations,
-    'timeout-minutes': timeoutMinutes,
-  } = parseArguments();
-  const formatElapsedTime = (): string => `${Math.round(process.uptime())} s`;
+  const {seed, operations, 'max-minutes': maxMinutes} = parseArguments();
+  const maxDurationMs = maxMinutes * MINUTE_MS;
   let nextProgressCount = PROGRESS_INTERVAL;
   const result = await runSimulation({
     seed,
     operationCount: operations,
-    signal: createStopSignal(timeoutMinutes),
+    deadlineMs: Date.now() + maxDurationMs,
+    signal: createAbortSignal(maxDurationMs + COMPLETION_TIMEOUT_MS),
     onProgress(operationCount) {
       if (operationCount >= nextProgressCount) {
-        console.log(`${nextProgressCount} operations, ${formatElapsedTime()}`);
+        console.log(formatProgress(nextProgressCount));
         nextProgressCount += PROGRESS_INTERVAL;
       }
     },
@@ -69,7 +71,7 @@ async function main(): Promise<void> {
   const hasPassed = Object.values(result.violationsByCheck).flat().length === 0;
   console.log(`\n${formatResult(result)}\n`);
   console.log(
-    `${hasPassed ? 'PASSED' : 'FAILED'}: seed ${seed}, ${operations} operations, ${formatElapsedTime()}`,
+    `${hasPassed ? 'PASSED' : 'FAILED'}: seed ${seed}, ${formatProgress(result.operationCount)}`,
   );
   process.exitCode = hasPassed ? 0 : 1;
 }

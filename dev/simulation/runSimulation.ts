@@ -8,17 +8,16 @@ import {runChecks} from './checks/runChecks';
 import {type Counters, countOccurrences} from './counters';
 import {type Cleanup, startSystem} from './infrastructure/system';
 import {drainPendingWork} from './workload/drain';
-import {runWorkload} from './workload/runWorkload';
+import {runWorkload, type WorkloadOptions} from './workload/runWorkload';
 
-interface SimulationOptions {
+interface SimulationOptions extends WorkloadOptions {
   seed: number;
-  operationCount: number;
   /** Ends the run with an error, after its processes and its database are removed. */
   signal: AbortSignal;
-  onProgress?(startedOperationCount: number): void;
 }
 
 export interface SimulationResult {
+  operationCount: number;
   outcomeCounts: Record<string, Counters>;
   faultCounts: Counters;
   recordCounts: Counters;
@@ -37,16 +36,17 @@ function listRecordNames({status, tenders, adjustments}: Order): string[] {
 }
 
 async function runPhases(
-  {seed, operationCount, signal, onProgress}: SimulationOptions,
+  {seed, signal, ...workloadOptions}: SimulationOptions,
   cleanups: Cleanup[],
 ): Promise<SimulationResult> {
   const random = createRandom(seed);
   const system = await startSystem(random.forkGenerator(), signal, cleanups);
-  const tablet = await runWorkload(system, random, operationCount, onProgress);
+  const tablet = await runWorkload(system, random, workloadOptions);
   await drainPendingWork(system, tablet);
   const state = await readFinalState(system, tablet);
   return {
     violationsByCheck: await runChecks(state),
+    operationCount: tablet.workload.startedOperationCount,
     outcomeCounts: state.history.outcomeCounts,
     faultCounts: system.faultCounts,
     recordCounts: countOccurrences(state.orders.flatMap(listRecordNames)),

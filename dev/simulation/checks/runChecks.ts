@@ -21,15 +21,16 @@ export async function runChecks(
   state: FinalState,
 ): Promise<Record<string, string[]>> {
   const timelines = buildStockTimelines(state);
-  const unitViolations = await Promise.all(
-    timelines.map(timeline => checkUnitConservation(state, timeline)),
-  );
+  const unitViolations: string[] = [];
+  for (const timeline of timelines) {
+    unitViolations.push(...(await checkUnitConservation(state, timeline)));
+  }
   return {
     overbooking: [
       ...timelines.flatMap(checkReservedUnits),
       ...timelines.flatMap(checkPresentUnits),
     ],
-    unit_conservation: unitViolations.flat(),
+    unit_conservation: unitViolations,
     reader_amounts: checkReaderAmounts(state),
     refund_limits: checkRefundLimits(state),
     order_balances: checkOrderBalances(state),

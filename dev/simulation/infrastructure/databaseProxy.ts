@@ -52,7 +52,7 @@ export async function startDatabaseProxy(
   const url = new URL(databaseUrl);
   url.host = `127.0.0.1:${(proxy.address() as AddressInfo).port}`;
   const cutConnections = (): void =>
-    clientSockets.forEach(socket => socket.resetAndDestroy());
+    clientSockets.forEach(socket => socket.destroy());
   return {
     url: url.href,
     cutConnections,

@@ -50,7 +50,7 @@ export class ServerCluster {
   async advanceClock(durationMs: number): Promise<void> {
     for (let addedMs = 0; addedMs < durationMs; addedMs += CLOCK_STEP_MS) {
       this.clock.addOffset(CLOCK_STEP_MS);
-      await Promise.all(
+      await Promise.allSettled(
         this.getApiUrls().map(url => new ApiClient(url).send('GET', '/health')),
       );
     }

@@ -4,7 +4,7 @@ import {SERVER_COUNT} from '../infrastructure/serverCluster';
 import type {System} from '../infrastructure/system';
 
 export const OPERATIONS_PER_ROUND = 100;
-const ROUNDS_PER_SERVER_KILL = 5;
+const ROUNDS_PER_SERVER_KILL = 10;
 const ROUNDS_PER_CONNECTION_CUT = 2;
 /** Later in a round, too few requests are in flight for a fault to interrupt. */
 const MAX_OPERATION_OFFSET = 70;

@@ -17,6 +17,13 @@ import {runTabletScenario} from './tablet';
 const CLOCK_ADVANCE_PER_ROUND_MS = 4 * MINUTE_MS;
 const STOREFRONT_PERCENT = 8;
 
+export interface WorkloadOptions {
+  operationCount: number;
+  /** No round starts after this real instant, even if `operationCount` is not reached. */
+  deadlineMs?: number;
+  onProgress?(startedOperationCount: number): void;
+}
+
 interface Round {
   tablets: readonly Actor[];
   storefrontClient: ClusterClient;
@@ -59,8 +66,7 @@ async function createCoupon(
 export async function runWorkload(
   system: System,
   random: Random,
-  operationCount: number,
-  onProgress?: (startedOperationCount: number) => void,
+  {operationCount, deadlineMs = Infinity, onProgress}: WorkloadOptions,
 ): Promise<Actor> {
   const business = await createBusiness(system);
   const workload: Workload = {
@@ -85,7 +91,7 @@ export async function runWorkload(
 
   for (
     let roundIndex = 0;
-    workload.startedOperationCount < operationCount;
+    workload.startedOperationCount < operationCount && Date.now() < deadlineMs;
     roundIndex += 1
   ) {
     workload.couponCode = `ROUND${roundIndex}`;
