@@ -34,6 +34,23 @@ async function readLockedStock(
   return locationId => stockByLocation.get(locationId) ?? EMPTY_STOCK;
 }
 
+/**
+ * Returns `current` with the order reservations of `previous`. An order releases
+ * units without the stock lock, and a release between the two reads would offset a removal.
+ */
+function restoreOrderReservations(
+  previous: ItemStock,
+  current: ItemStock,
+): ItemStock {
+  return {
+    units: current.units,
+    reservations: [
+      ...previous.reservations.filter(({state}) => state !== 'downtime'),
+      ...current.reservations.filter(({state}) => state === 'downtime'),
+    ],
+  };
+}
+
 async function createShortageRefusal(
   transaction: BusinessContext,
   orderIds: readonly string[],
@@ -74,7 +91,11 @@ export async function changeStock(
   const getCurrentStock = await readLockedStock(transaction, change);
 
   const shortOrderIds = locationIds.flatMap(id =>
-    listNewlyShortOrderIds(getPreviousStock(id), getCurrentStock(id), now),
+    listNewlyShortOrderIds(
+      getPreviousStock(id),
+      restoreOrderReservations(getPreviousStock(id), getCurrentStock(id)),
+      now,
+    ),
   );
   if (shortOrderIds.length > 0 && !change.confirmShortage) {
     throw await createShortageRefusal(transaction, shortOrderIds);
