@@ -1,6 +1,7 @@
 import {pressButton} from './appActions';
 import {expect, test} from './fixtures';
-import {getAmount, getHeading, getTile, openCheckout} from './registerActions';
+import {getAmount} from './orderActions';
+import {getHeading, getTile, openCheckout} from './registerActions';
 
 test.describe('a walk-in rental is out after four taps', () => {
   test.beforeEach(({store}) => store.createItem());

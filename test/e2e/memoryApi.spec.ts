@@ -5,7 +5,8 @@ import {serveBuiltPreview} from '../../dev/previewServer';
 import {TEST_LOGINS, TEST_PASSWORD} from '../../dev/seed/logins';
 import {openDrawerScreen, pressButton, signIn} from './appActions';
 import {expect, test as baseTest} from './fixtures';
-import {getAmount, getHeading, getTile} from './registerActions';
+import {getAmount} from './orderActions';
+import {getHeading, getTile} from './registerActions';
 
 // This `baseURL` does not depend on the `server` fixture, so no database is created.
 const test = baseTest.extend({

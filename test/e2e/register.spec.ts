@@ -1,8 +1,8 @@
 import {inviteStaff} from '../api/invitationFixture';
 import {pressButton, signIn} from './appActions';
 import {expect, test} from './fixtures';
+import {getAmount} from './orderActions';
 import {
-  getAmount,
   getHeading,
   getTile,
   openRegister,

@@ -4,11 +4,6 @@ export function getTile(page, name = 'City bike') {
   return page.getByRole('button', {name: `Add ${name},`});
 }
 
-/** Returns a visible amount, by its label and value: "Due now $20.00". */
-export function getAmount(page, label) {
-  return page.getByLabel(label, {exact: true}).filter({visible: true});
-}
-
 export function getHeading(page, name) {
   return page.getByRole('heading', {name, exact: true});
 }
