@@ -1,3 +1,5 @@
+import {shallowEqual} from 'react-redux';
+
 /**
  * Returns the fields of `values` that differ from `initialValues`, so that a
  * save leaves alone what someone else changed while the form was open.
@@ -7,7 +9,8 @@ export function pickChangedFields<Values extends object>(
   initialValues: Partial<NoInfer<Values>>,
 ): Partial<Values> {
   const entries = Object.entries(values).filter(
-    ([field, value]) => value !== initialValues[field as keyof Values],
+    ([field, value]) =>
+      !shallowEqual(value, initialValues[field as keyof Values]),
   );
   return Object.fromEntries(entries) as Partial<Values>;
 }

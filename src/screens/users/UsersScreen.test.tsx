@@ -88,6 +88,18 @@ it('deactivates a user after a confirmation', async () => {
   });
 });
 
+it('sends no access fields when only the name changes', async () => {
+  const {apiStub} = await renderUsers({'PATCH /users/user-2': STAFF_USER});
+
+  await pressButton(/Sam Okafor/);
+  await enterText('Name', 'Samuel Okafor');
+  await pressButton('Save');
+
+  expect(apiStub.getRequests('PATCH /users/user-2')[0].body).toEqual({
+    displayName: 'Samuel Okafor',
+  });
+});
+
 it('reactivates a user', async () => {
   const {apiStub} = await renderUsers({
     'GET /users': createPage([{...STAFF_USER, active: false}]),

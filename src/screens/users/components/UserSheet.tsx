@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 
 import {Button} from '../../../components/Button';
 import {FormSheet} from '../../../components/form/FormSheet';
+import {pickChangedFields} from '../../../components/form/pickChangedFields';
 import {TextField} from '../../../components/form/TextField';
 import {useApiForm} from '../../../components/form/useApiForm';
 import {Notice} from '../../../components/Notice';
@@ -24,9 +25,9 @@ export function UserSheet({user, onClose}: UserSheetProps): ReactElement {
   const [updateUser] = useUpdateUserMutation();
   const form = useApiForm({
     schema: updateUserSchema,
-    // Saving an active user omits `active`, so it cannot undo another Admin's deactivation.
     defaultValues: active ? editableFields : {...editableFields, active: true},
-    async onSubmit(changes) {
+    async onSubmit(values) {
+      const changes = pickChangedFields(values, user);
       const {displayName} = await updateUser({id, ...changes}).unwrap();
       toast.showSuccess(`${displayName} ${active ? 'saved' : 'reactivated'}`);
       onClose();
