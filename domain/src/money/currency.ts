@@ -3,17 +3,23 @@ import currencyCodes from 'currency-codes';
 export interface Currency {
   code: string;
   name: string;
+  countries: readonly string[];
   /** Decimal places of the ISO 4217 minor unit. */
   digits: number;
 }
 
-export const CURRENCIES: readonly Currency[] = currencyCodes.data.map(
-  record => ({
+/** ISO 4217 also lists funds, metals and units of account, in which no store charges. */
+const NON_CIRCULATING_CODE_PATTERN =
+  /^(BOV|CH[EW]|CLF|COU|MXV|USN|UY[IW]|X(A[GU]|B[A-D]|DR|P[DT]|SU|TS|UA|XX))$/;
+
+export const CURRENCIES: readonly Currency[] = currencyCodes.data
+  .filter(record => !NON_CIRCULATING_CODE_PATTERN.test(record.code))
+  .map(record => ({
     code: record.code,
     name: record.currency,
+    countries: record.countries,
     digits: record.digits,
-  }),
-);
+  }));
 
 const digitsByCurrency = new Map(
   CURRENCIES.map(({code, digits}) => [code, digits]),

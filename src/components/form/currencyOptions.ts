@@ -10,4 +10,10 @@ export const CURRENCY_OPTIONS: Option[] = [
     CURRENCIES.filter(({code}) => code === commonCode),
   ),
   ...CURRENCIES.filter(({code}) => !COMMON_CURRENCY_CODES.includes(code)),
-].map(({code, name}) => ({value: code, label: `${name} (${code})`}));
+].map(({code, name, countries}) => ({
+  value: code,
+  label: `${name} (${code})`,
+  // Names such as "Yen" and "Zloty" would not match a search for their country.
+  description:
+    countries.length === 1 ? countries[0]?.replace(' (The)', '') : undefined,
+}));

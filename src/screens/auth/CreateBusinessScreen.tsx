@@ -47,6 +47,7 @@ export function CreateBusinessScreen(): ReactElement {
           form={form}
           name="currency"
           label="Currency"
+          hint="Fixed once you have prices."
           options={CURRENCY_OPTIONS}
         />
       </FieldRow>
