@@ -17,11 +17,16 @@ import {useBusiness} from '../../hooks/sessionHooks';
 import {useConnectMerchantAccountMutation} from '../../services/merchantAccountApi';
 import {OPTION_BY_ACCOUNT_TYPE} from './accountTypes';
 
-export function MerchantAccountSheet({
-  onClose,
-}: {
+interface MerchantAccountSheetProps {
+  /** Called after `onClose`. */
+  onSaved?(): void;
   onClose(): void;
-}): ReactElement {
+}
+
+export function MerchantAccountSheet({
+  onSaved,
+  onClose,
+}: MerchantAccountSheetProps): ReactElement {
   const business = useBusiness();
   const {apiUrl} = useDeviceServices();
   const toast = useToast();
@@ -29,7 +34,7 @@ export function MerchantAccountSheet({
   const form = useApiForm({
     schema: merchantAccountSchema,
     defaultValues: {
-      type: business.merchantAccountType ?? 'nexo',
+      type: business.merchantAccountType ?? 'standalone',
       merchantAccountId: business.merchantAccountId ?? '',
       endpointUrl: '',
       apiKey: '',
@@ -39,6 +44,7 @@ export function MerchantAccountSheet({
       await connectMerchantAccount(values).unwrap();
       toast.showSuccess('Merchant account saved');
       onClose();
+      onSaved?.();
     },
   });
   const [type, merchantAccountId] = useWatch({
@@ -63,6 +69,11 @@ export function MerchantAccountSheet({
         form={form}
         name="merchantAccountId"
         label="Merchant account ID"
+        hint={
+          type === 'standalone'
+            ? 'The merchant number on your card statements, or any name for the account.'
+            : undefined
+        }
         kind="verbatim"
       />
       {type === 'nexo' && (

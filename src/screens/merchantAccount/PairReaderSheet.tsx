@@ -33,7 +33,7 @@ export function PairReaderSheet({
   return (
     <FormSheet
       title="Card reader"
-      subtitle={location.name}
+      subtitle={`Needed to take cards at ${location.name}.`}
       form={form}
       onClose={onClose}>
       <ReaderField form={form} name="readerId" />

@@ -9,16 +9,17 @@ interface AddOverrideButtonProps {
   onAdd(locationId: string): void;
 }
 
-/** Renders nothing once every location has an override. */
+/** Renders nothing for a single location, or once every location has an override. */
 export function AddOverrideButton({
   overriddenLocationIds,
   onAdd,
 }: AddOverrideButtonProps): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
-  const options = useSelectableLocations()
+  const locations = useSelectableLocations();
+  const options = locations
     .filter(({id}) => !overriddenLocationIds.includes(id))
     .map(({id, name}) => ({value: id, label: name}));
-  if (options.length === 0) {
+  if (locations.length === 1 || options.length === 0) {
     return null;
   }
   return (

@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
-import {STAFF_USER} from '../../../test/fixtures';
+import {BUSINESS, HARBOR_LOCATION, STAFF_USER} from '../../../test/fixtures';
 import {ADMIN_CATALOGUE_ROUTES} from '../../../test/manageFixtures';
 import {renderScreen} from '../../../test/renderScreen';
-import {pressButton} from '../../../test/userActions';
+import {enterText, pressButton} from '../../../test/userActions';
 import {HomeScreen} from './HomeScreen';
 
 const PROGRESS_ROUTE = 'GET /business/setup-progress';
@@ -21,6 +21,14 @@ it('blocks the item step until there is a location', async () => {
 
   expect(
     await screen.findByRole('button', {name: /Add an item/}),
+  ).toBeDisabled();
+});
+
+it('blocks the import until there is a location for its units', async () => {
+  await renderHome(EMPTY_PROGRESS, {locations: []});
+
+  expect(
+    await screen.findByRole('button', {name: /Import items/}),
   ).toBeDisabled();
 });
 
@@ -43,6 +51,20 @@ it("opens the first item's rates from the price step", async () => {
   await pressButton('Set a price');
 
   expect(await screen.findByText('Price preview')).toBeOnTheScreen();
+});
+
+it('offers to pair a reader once the merchant account is saved', async () => {
+  const {apiStub} = await renderHome(EMPTY_PROGRESS, {
+    business: {...BUSINESS, merchantAccountId: null, merchantAccountType: null},
+    locations: [{...HARBOR_LOCATION, readerId: null}],
+  });
+  apiStub.stubRoute('PUT /merchant-account', {connected: true});
+
+  await pressButton(/Connect your merchant account/);
+  await enterText('Merchant account ID', 'MID-1');
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText('Card reader ID')).toBeOnTheScreen();
 });
 
 it('requests no setup progress for staff', async () => {

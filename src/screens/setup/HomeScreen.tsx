@@ -14,6 +14,7 @@ import {ItemSheet} from '../catalogue/itemForm/ItemSheet';
 import {useItemSelection} from '../catalogue/useItemSelection';
 import {LocationSheet} from '../locations/LocationSheet';
 import {MerchantAccountSheet} from '../merchantAccount/MerchantAccountSheet';
+import {PairReaderSheet} from '../merchantAccount/PairReaderSheet';
 import {PricingSheet} from '../pricing/PricingSheet';
 import {RegisterScreen} from '../register/RegisterScreen';
 import {SetupScreen} from './SetupScreen';
@@ -22,11 +23,14 @@ import {SetupStrip} from './SetupStrip';
 
 /** The step sheets are mounted here, so that they stay open when the checklist gives way to the Register. */
 function AdminHome(): ReactElement {
-  const hasLocation = useOptionalActiveLocation() !== null;
+  const location = useOptionalActiveLocation();
+  const hasLocation = location !== null;
   const hasMerchantAccount = useBusiness().merchantAccountId !== null;
   const progressQuery = useGetSetupProgressQuery();
   const selection = useItemSelection();
-  const [openStepId, setOpenStepId] = useState<SetupStepId | null>(null);
+  const [openStepId, setOpenStepId] = useState<SetupStepId | 'reader' | null>(
+    null,
+  );
   const closeStep = (): void => setOpenStepId(null);
 
   const progress = progressQuery.data;
@@ -41,6 +45,13 @@ function AdminHome(): ReactElement {
       selection.selectItem(progress.firstItemId);
     } else {
       setOpenStepId(stepId);
+    }
+  }
+
+  // Pairing is not a checklist step, because a location that takes only cash would never complete it.
+  function offerReaderPairing(): void {
+    if (location?.readerId === null) {
+      setOpenStepId('reader');
     }
   }
 
@@ -66,7 +77,13 @@ function AdminHome(): ReactElement {
       {openStepId === 'category' && <CategorySheet onClose={closeStep} />}
       {openStepId === 'item' && <ItemSheet onClose={closeStep} />}
       {openStepId === 'merchantAccount' && (
-        <MerchantAccountSheet onClose={closeStep} />
+        <MerchantAccountSheet
+          onSaved={offerReaderPairing}
+          onClose={closeStep}
+        />
+      )}
+      {openStepId === 'reader' && location && (
+        <PairReaderSheet location={location} onClose={closeStep} />
       )}
       {selection.item && (
         <PricingSheet item={selection.item} onClose={selection.clearItem} />

@@ -8,7 +8,7 @@ import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useBusiness} from '../../hooks/sessionHooks';
+import {useBusiness, useOptionalActiveLocation} from '../../hooks/sessionHooks';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {SetupProgressBar} from './SetupProgressBar';
 import {
@@ -22,6 +22,7 @@ export function SetupScreen({
   onStartStep,
 }: SetupStepsProps): ReactElement {
   const business = useBusiness();
+  const hasLocation = useOptionalActiveLocation() !== null;
   const {navigate} = useAppNavigation();
   const navigation = useNavigation();
   const nextStep = findNextSetupStep(steps);
@@ -78,6 +79,7 @@ export function SetupScreen({
           label="Import items from a spreadsheet"
           icon="cloud-upload-outline"
           variant="text"
+          isDisabled={!hasLocation}
           onPress={() => navigate('Import', {resource: 'items'})}
         />
       </Column>

@@ -71,6 +71,7 @@ export function ItemSheet({
           form={form}
           name="sku"
           label="SKU"
+          placeholder="A code of your own, or its barcode"
           kind="code"
           trailing={
             <ScanButton
