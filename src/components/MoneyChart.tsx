@@ -16,6 +16,7 @@ const AMOUNT_LABEL_WIDTH = 180;
 /** Gives the labels of horizontal bars about a third of the chart's width. */
 const WIDTH_PER_LABEL_CHARACTER = 22;
 const MAX_VERTICAL_BAR_WIDTH = 64;
+const CAPITAL_EXTRA_WIDTH_RATIO = 0.35;
 
 function createChartTheme({colors}: Theme): CartesianChartTheme {
   return {
@@ -43,6 +44,14 @@ function truncateLabel(label: string, maxLength: number): string {
   return characters.length > maxLength
     ? `${characters.slice(0, maxLength - 1).join('')}…`
     : label;
+}
+
+/** chart-kit reserves an average width per character, which clips capitals such as a coupon code. */
+function padLabel(label: string): string {
+  const capitalCount = label.match(/[A-Z]/g)?.length ?? 0;
+  return (
+    ' '.repeat(Math.ceil(capitalCount * CAPITAL_EXTRA_WIDTH_RATIO)) + label
+  );
 }
 
 /** Extends the amount axis so that the label at the end of the longest bar fits. */
@@ -86,6 +95,9 @@ export function MoneyChart({
     ? 1
     : (MAX_VERTICAL_BAR_WIDTH * points.length) / width;
   const maxLabelLength = Math.floor(width / WIDTH_PER_LABEL_CHARACTER);
+  const labels = points
+    .map(point => truncateLabel(point.label, maxLabelLength))
+    .map(label => (isHorizontal ? padLabel(label) : label));
   return (
     <Card>
       <Text variant="label">{title}</Text>
@@ -113,9 +125,7 @@ export function MoneyChart({
             })}
             interaction="tap"
             tooltip={{width: 220, fontFamily: fonts.medium}}
-            formatXLabel={(_key, index) =>
-              truncateLabel(points[index]?.label ?? '', maxLabelLength)
-            }
+            formatXLabel={(_key, index) => labels[index] ?? ''}
             formatYLabel={amount => formatMoney(amount).replace(/\.0+$/, '')}
           />
         )}

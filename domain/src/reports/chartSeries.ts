@@ -11,7 +11,7 @@ import {
   listDates,
 } from './dateRanges';
 
-const MAX_RANKED_POINT_COUNT = 6;
+export const MAX_RANKED_POINT_COUNT = 6;
 
 export interface ChartPoint {
   key: string;

@@ -113,6 +113,56 @@ it('reports a failed export', async () => {
   expect(await screen.findByText('Location not found.')).toBeOnTheScreen();
 });
 
+it('switches reports from the title on a phone', async () => {
+  await renderReports(
+    {'GET /reports/payments': {data: []}},
+    {windowSize: 'phone'},
+  );
+
+  await pressButton('Choose report, Sales by day');
+  await pressButton(/Payments/);
+
+  expect(
+    await screen.findByText('No payments in this period'),
+  ).toBeOnTheScreen();
+});
+
+it('opens the order that holds a deposit', async () => {
+  const {getCurrentRoute} = await renderReports({
+    'GET /reports/deposits': {
+      data: [
+        {
+          groupKey: 'location-1',
+          label: 'Harbor Street',
+          openingAmount: 0,
+          receivedAmount: 5000,
+          releasedAmount: 0,
+          closingAmount: 5000,
+        },
+      ],
+    },
+    'GET /reports/held-deposits': createPage([
+      {
+        id: 'order-1',
+        orderNumber: '1042',
+        status: 'out',
+        customerName: null,
+        endDate: '2027-06-13',
+        depositHeld: 5000,
+      },
+    ]),
+  });
+  await pressControl('tab', 'Deposits');
+  await pressButton(/^Harbor Street/);
+
+  await pressButton(/1042/);
+
+  expect(getCurrentRoute()).toEqual({
+    name: 'OrderDetail',
+    params: {orderId: 'order-1'},
+  });
+});
+
 it('opens the commission statement of an affiliate', async () => {
   await renderReports({
     'GET /reports': ({params}) => ({

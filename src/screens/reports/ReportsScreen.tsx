@@ -1,7 +1,6 @@
 import type {ReportQuery} from '@dueback/domain/api/reports';
 import {getPresetRange} from '@dueback/domain/reports/dateRanges';
 import {getBusinessDate} from '@dueback/domain/time/zones';
-import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 
 import {Screen} from '../../components/Screen';
@@ -48,9 +47,8 @@ function renderReport(name: ReportName, filter: ReportQuery): ReactElement {
 }
 
 export function ReportsScreen(): ReactElement {
-  const hasSidebar = useResponsive().width >= MIN_WIDTH_WITH_SIDEBAR;
-  // A hidden screen stays mounted, and its report would be fetched again after every sale.
-  const isFocused = useIsFocused();
+  const {width, isPhone} = useResponsive();
+  const hasSidebar = width >= MIN_WIDTH_WITH_SIDEBAR;
   const today = getBusinessDate(useNow(), useFormatters().timezone);
   const {data: locations = []} = useListLocationsQuery();
   const hasSeveralLocations = locations.length > 1;
@@ -73,9 +71,10 @@ export function ReportsScreen(): ReactElement {
       <Row flex={1} gap="lg" align="stretch">
         {hasSidebar && menu}
         <Column flex={1}>
-          {!hasSidebar && menu}
+          {!hasSidebar && !isPhone && menu}
           <ReportHeading
             reportName={reportName}
+            onReportChange={setReportName}
             range={range}
             locationName={
               hasSeveralLocations
@@ -101,7 +100,7 @@ export function ReportsScreen(): ReactElement {
             range={range}
             onChange={setPeriod}
           />
-          {isFocused && renderReport(reportName, filter)}
+          {renderReport(reportName, filter)}
         </Column>
       </Row>
     </Screen>

@@ -42,6 +42,7 @@ export function CommissionSheet({
           filter.to,
         ],
       }}
+      getOrderId={row => row.orderId}
       onClose={onClose}
     />
   );

@@ -8,6 +8,7 @@ import {
   usePagedItems,
 } from '../../../components/PagedList';
 import {Sheet} from '../../../components/Sheet';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {ReportTable} from '../table/ReportTable';
 import {type CsvExport, useCsvExport} from '../../../hooks/useCsvExport';
 
@@ -18,6 +19,7 @@ interface DetailSheetProps<Entry> {
   columns: readonly TableColumn<Entry>[];
   emptyState: EmptyStateProps;
   file: CsvExport;
+  getOrderId(row: Entry): string;
   onClose(): void;
 }
 
@@ -27,10 +29,18 @@ export function DetailSheet<Entry extends {id: string}>({
   columns,
   emptyState,
   file,
+  getOrderId,
   ...sheetProps
 }: DetailSheetProps<Entry>): ReactElement {
   const rows = usePagedItems(query);
   const csvExport = useCsvExport();
+  const navigation = useAppNavigation();
+
+  function openOrder(row: Entry): void {
+    sheetProps.onClose();
+    navigation.navigate('OrderDetail', {orderId: getOrderId(row)});
+  }
+
   return (
     <Sheet
       {...sheetProps}
@@ -53,6 +63,7 @@ export function DetailSheet<Entry extends {id: string}>({
         columns={columns}
         emptyState={emptyState}
         getKey={row => row.id}
+        onRowPress={openOrder}
         onEndReached={() =>
           query.hasNextPage && !query.isFetching && query.fetchNextPage()
         }

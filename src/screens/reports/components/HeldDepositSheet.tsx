@@ -31,6 +31,7 @@ export function HeldDepositSheet({
         params,
         nameParts: ['Deposits held', location.label],
       }}
+      getOrderId={row => row.id}
       onClose={onClose}
     />
   );

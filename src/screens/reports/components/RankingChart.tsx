@@ -1,5 +1,8 @@
 import type {ReportRow} from '@dueback/domain/api/reports';
-import {buildRankingSeries} from '@dueback/domain/reports/chartSeries';
+import {
+  buildRankingSeries,
+  MAX_RANKED_POINT_COUNT,
+} from '@dueback/domain/reports/chartSeries';
 import type {ReactElement} from 'react';
 
 import {MoneyChart} from '../../../components/MoneyChart';
@@ -17,7 +20,7 @@ export function RankingChart<Field extends string>({
 }: RankingChartProps<Field>): ReactElement {
   const points = buildRankingSeries(rows, field);
   const title =
-    points.length < rows.length
+    points.length === MAX_RANKED_POINT_COUNT && points.length < rows.length
       ? `${amountLabel}, top ${points.length}`
       : amountLabel;
   return (

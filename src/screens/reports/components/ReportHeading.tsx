@@ -6,27 +6,34 @@ import {Column, Row} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {useResponsive} from '../../../hooks/useResponsive';
 import {getReportTitle, type ReportName} from '../reportOptions';
+import {ReportPicker} from './ReportPicker';
 
 interface ReportHeadingProps extends PropsWithChildren {
   reportName: ReportName;
   range: DateRange;
   /** Shown on a phone, where the location filter is only an icon. */
   locationName?: string;
+  onReportChange(reportName: ReportName): void;
 }
 
 export function ReportHeading({
   reportName,
   range,
   locationName,
+  onReportChange,
   children,
 }: ReportHeadingProps): ReactElement {
   const {isPhone} = useResponsive();
   return (
     <Row gap="sm">
       <Column flex={1} gap="none">
-        <Text role="heading" variant="title" numberOfLines={1}>
-          {getReportTitle(reportName)}
-        </Text>
+        {isPhone ? (
+          <ReportPicker value={reportName} onChange={onReportChange} />
+        ) : (
+          <Text role="heading" variant="title" numberOfLines={1}>
+            {getReportTitle(reportName)}
+          </Text>
+        )}
         <Text variant="caption" numberOfLines={2}>
           {describeDateRange(range)}
         </Text>

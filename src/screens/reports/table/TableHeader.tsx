@@ -92,7 +92,10 @@ export function TableHeader<Entry>({
       <View style={[styles.frame, styles.header]}>
         {isCompact && onSort ? (
           <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-            <Row gap="lg">{columns.map(renderCell)}</Row>
+            <Row gap="lg">
+              <Text variant="caption">Sort by</Text>
+              {columns.map(renderCell)}
+            </Row>
           </ScrollView>
         ) : (
           <Row gap="sm">

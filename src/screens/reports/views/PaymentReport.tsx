@@ -38,7 +38,7 @@ export function PaymentReport({filter}: {filter: ReportQuery}): ReactElement {
     <ReportView
       query={query}
       columns={PAYMENT_COLUMNS}
-      note="Money that moved, with tax and deposits, so it matches the bank and the cash drawer. Tips come on top and are not sales."
+      note="Money that moved, with tax and deposits, before your provider’s fees. Tips come on top and are not sales."
       emptyState={{icon: 'card-outline', title: 'No payments in this period'}}
       getStatistics={getStatistics}
       renderChart={rows => (
