@@ -138,7 +138,7 @@ export function ShortageFixSheet({
       <>
         <Notice
           tone="warning"
-          message={describeShortageCauses(shortage).join(' · ')}
+          message={`Cause: ${describeShortageCauses(shortage).join(' · ')}`}
         />
         {transfers.length > 0 && (
           <Column gap="sm">

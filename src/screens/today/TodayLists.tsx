@@ -149,11 +149,11 @@ export function TodayLists({
         <Column flex={1}>
           {shortages}
           {pickups}
+          {unsettled}
         </Column>
         <Column flex={1}>
           {overdue}
           {returns}
-          {unsettled}
         </Column>
       </Row>
       {chart}

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {createConfirmedOrder} from '../../../domain/test/orderFixtures';
-import {STAFF_USER} from '../../../test/fixtures';
+import {ADMIN_USER, createPage, STAFF_USER} from '../../../test/fixtures';
 import {createApiOrder, ORDER_CUSTOMER} from '../../../test/orderFixtures';
 import {renderScreen} from '../../../test/renderScreen';
 import {pressButton} from '../../../test/userActions';
@@ -24,6 +24,14 @@ const SHORT_ORDER = {
   ],
 };
 
+const PAID_REJECTION = {
+  requestType: 'order',
+  externalRef: 'WEB-1',
+  reason: 'No item has the SKU X',
+  isPaid: true,
+  rejectedAt: '2027-06-11T14:00:00.000Z',
+};
+
 const createPreview = (...data) => ({
   count: data.length,
   data,
@@ -33,10 +41,11 @@ const createPreview = (...data) => ({
 const createOrderPreview = fields =>
   createPreview({...createApiOrder(createConfirmedOrder()), ...fields});
 
-function renderToday(lists) {
+function renderToday(lists, user = STAFF_USER) {
   return renderScreen(TodayScreen, {
-    user: STAFF_USER,
+    user,
     routes: {
+      'GET /rejected-online-orders': createPage([PAID_REJECTION]),
       'GET /today': {
         businessDate: '2027-06-12',
         pickups: createPreview(),
@@ -109,4 +118,12 @@ it('refers staff to an Admin for a transfer', async () => {
   expect(
     await screen.findByText('Can spare 2 · Ask an Admin to transfer'),
   ).toBeOnTheScreen();
+});
+
+it('warns an Admin of a paid online order that was rejected', async () => {
+  await renderToday({}, ADMIN_USER);
+
+  await pressButton('See why');
+
+  expect(await screen.findByText('No item has the SKU X')).toBeOnTheScreen();
 });

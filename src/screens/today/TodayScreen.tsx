@@ -15,6 +15,7 @@ import {useGetTodayQuery} from '../../services/planningApi';
 import {getErrorMessage, isConnectionError} from '../../services/requestError';
 import {OVERDUE_POLLING_OPTIONS} from '../orders/useOrderList';
 import {useShortageSheets} from '../shortages/useShortageSheets';
+import {RejectedOrdersNotice} from '../storefront/RejectedOrdersNotice';
 import {AlertStrip} from './AlertStrip';
 import {TodayLists} from './TodayLists';
 import {TodayStatistics} from './TodayStatistics';
@@ -68,6 +69,7 @@ export function TodayScreen(): ReactElement {
                 action={{label: 'Try again', onPress: query.refetch}}
               />
             )}
+            {isAdmin && <RejectedOrdersNotice />}
             <AlertStrip
               today={today}
               onShowShortages={shortageSheets.openList}
