@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 
 import {
@@ -18,8 +19,13 @@ import {
   summarizeDiscount,
 } from './promotionSummaries';
 
+/** A hidden tab stays mounted, and every sale invalidates its results. */
+function useQueryOptions(): {skip: boolean} {
+  return {skip: !useIsFocused()};
+}
+
 export function DiscountsTab({search}: {search: string}): ReactElement {
-  const query = useListDiscountsInfiniteQuery({search});
+  const query = useListDiscountsInfiniteQuery({search}, useQueryOptions());
   const [deleteDiscount] = useDeleteDiscountMutation();
   return (
     <PromotionList
@@ -37,7 +43,7 @@ export function DiscountsTab({search}: {search: string}): ReactElement {
 }
 
 export function CouponsTab({search}: {search: string}): ReactElement {
-  const query = useListCouponsInfiniteQuery({search});
+  const query = useListCouponsInfiniteQuery({search}, useQueryOptions());
   const [deleteCoupon] = useDeleteCouponMutation();
   return (
     <PromotionList
@@ -55,7 +61,7 @@ export function CouponsTab({search}: {search: string}): ReactElement {
 }
 
 export function AffiliatesTab({search}: {search: string}): ReactElement {
-  const query = useListAffiliatesInfiniteQuery({search});
+  const query = useListAffiliatesInfiniteQuery({search}, useQueryOptions());
   const [deleteAffiliate] = useDeleteAffiliateMutation();
   return (
     <PromotionList
