@@ -35,10 +35,12 @@ export function CalendarScreen(): ReactElement {
   const [view, setView] = useState<CalendarView>('days');
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const [search, setSearch] = useState('');
-  const [categoryId, setCategoryId] = useState<string>();
+  const [selectedCategoryId, setSelectedCategoryId] = useState<string>();
   const [selection, setSelection] = useState<CellSelection>();
   const date =
     selectedDate && selectedDate > currentDate ? selectedDate : currentDate;
+  // The filter of a deleted category falls back to all items.
+  const categoryId = categories.find(({id}) => id === selectedCategoryId)?.id;
   const layout = useCalendarLayout(view, date);
   const query = useListCalendarRowsInfiniteQuery(
     {
@@ -83,7 +85,7 @@ export function CalendarScreen(): ReactElement {
             ...categories.map(({id, name}) => ({value: id, label: name})),
           ]}
           value={categoryId}
-          onChange={setCategoryId}
+          onChange={setSelectedCategoryId}
         />
       )}
       {layout.isTable && <CalendarHeader slots={layout.slots} />}
