@@ -65,5 +65,5 @@ const useStyles = createStyleHook(({colors}) => ({
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
-  text: {flex: 1},
+  text: {flex: 1, minWidth: 0},
 }));
