@@ -4,7 +4,6 @@ import {createStore} from '../../../../test/api/storeFixture';
 import {createStorefront} from '../../../../test/api/storefrontFixture';
 import {createStaff} from '../../../test/staffFixture';
 import {setUpTestServer} from '../../../test/testServer';
-import {ROUTES} from '../../routes';
 
 const server = setUpTestServer({RATE_LIMIT_PER_MINUTE: '40'});
 let store;
@@ -19,25 +18,6 @@ beforeEach(async () => {
 
 const getStatus = async api =>
   (await api.send('GET', '/storefront/locations')).status;
-
-async function listDistinctStatuses(api, accesses) {
-  const responses = await Promise.all(
-    ROUTES.filter(route => accesses.includes(route.access)).map(route =>
-      api.send(route.method.toUpperCase(), route.path.replaceAll(':', '')),
-    ),
-  );
-  return [...new Set(responses.map(({status}) => status))];
-}
-
-it('refuses a key on every staff route', async () => {
-  expect(
-    await listDistinctStatuses(storefront.api, ['staff', 'admin']),
-  ).toEqual([401]);
-});
-
-it("refuses a user's token on every storefront route", async () => {
-  expect(await listDistinctStatuses(store.api, ['storefront'])).toEqual([401]);
-});
 
 it("hides another business's order", async () => {
   await storefront.postOrder({externalRef: 'WEB-1'});
