@@ -39,6 +39,10 @@ export function createDatabase(pool: Pool): Database {
         await connection.executeQuery(
           CompiledQuery.raw("SET SESSION sql_mode = 'TRADITIONAL'"),
         );
+        // By default the optimizer probes the index for each value of an IN list, which takes as long as reading a page of ids.
+        await connection.executeQuery(
+          CompiledQuery.raw('SET SESSION eq_range_index_dive_limit = 20'),
+        );
       },
     }),
   });

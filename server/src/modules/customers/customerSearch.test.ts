@@ -107,21 +107,27 @@ describe('customers', () => {
   });
 });
 
-it('finds an order by a name that 1,100 other customers share', async () => {
-  store = await createStore(server.apiUrl);
-  const customer = await store.createCustomer();
-  const item = await store.createItem();
-  await store.createConfirmedOrder(item, {customerId: customer.id});
-  await store.createConfirmedOrder(item);
-  await insertCustomers(
-    {...server.context, businessId: customer.businessId},
-    Array.from({length: 1100}, () => ({...customer, id: createId()})),
-  );
+it.each([1100, 8100])(
+  'finds an order among %i matching customers',
+  async customerCount => {
+    store = await createStore(server.apiUrl);
+    const customer = await store.createCustomer();
+    const item = await store.createItem();
+    await store.createConfirmedOrder(item, {customerId: customer.id});
+    await store.createConfirmedOrder(item);
+    await insertCustomers(
+      {...server.context, businessId: customer.businessId},
+      Array.from({length: customerCount}, () => ({
+        ...customer,
+        id: createId(),
+      })),
+    );
 
-  const {data} = await store.api.get('/orders', {
-    locationId: store.location.id,
-    search: 'maya ch',
-  });
+    const {data} = await store.api.get('/orders', {
+      locationId: store.location.id,
+      search: 'maya ch',
+    });
 
-  expect(data).toMatchObject([{number: '1001'}]);
-});
+    expect(data).toMatchObject([{number: '1001'}]);
+  },
+);

@@ -33,7 +33,14 @@ async function attachTiersAndStock(
     findStockEntriesByItem(scope, itemIds, locationId),
   ]);
   return rows.map(row => ({
-    ...row,
+    id: row.id,
+    businessId: row.businessId,
+    categoryId: row.categoryId,
+    name: row.name,
+    sku: row.sku,
+    photoUrl: row.photoUrl,
+    bufferMinutes: row.bufferMinutes,
+    depositAmount: row.depositAmount,
     active: Boolean(row.active),
     priceTiers: tiersByItem.get(row.id) ?? [],
     stock: stockByItem.get(row.id) ?? [],

@@ -85,13 +85,12 @@ export async function listItems(
   const duration = calculateRentalDuration(from, to, location.timezone);
   const data = page.data.map((item, index) => {
     const priceTiers = resolvePriceTiers(item.priceTiers, location.id);
-    return {
-      ...item,
+    return Object.assign(item, {
       availableUnits: availability[index]?.availableUnits,
       unitPrice: hasPrice(priceTiers)
         ? calculateUnitPrice(priceTiers, duration)
         : null,
-    };
+    });
   });
   return {...page, data};
 }

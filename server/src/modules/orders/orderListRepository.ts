@@ -28,6 +28,8 @@ const buildCondition = expressionBuilder<Tables, 'orders'>();
 
 /** With more matching customers, testing each order in list order fills a page sooner than joining them all. */
 const MAX_JOINED_CUSTOMER_COUNT = 1000;
+/** With more, looking up the terms of each order's customer costs less than collecting the matches first. */
+const MAX_COLLECTED_CUSTOMER_COUNT = 8000;
 
 /** The SQL form of `getOrderTab`, on indexed columns. */
 export function buildStatusCondition(
@@ -74,15 +76,23 @@ async function buildSearchCondition(
     );
   }
   const customerIds = selectMatchingCustomerIds(scope, search);
-  const excessMatch = await customerIds
-    .limit(1)
-    .offset(MAX_JOINED_CUSTOMER_COUNT)
-    .executeTakeFirst();
-  if (excessMatch) {
+  const {matchCount} = await database
+    .selectFrom(
+      customerIds.limit(MAX_COLLECTED_CUSTOMER_COUNT + 1).as('matches'),
+    )
+    .select(sql<number>`count(*)`.as('matchCount'))
+    .executeTakeFirstOrThrow();
+  if (matchCount > MAX_COLLECTED_CUSTOMER_COUNT) {
     const matchingTerm = selectFirstMatchingTerm('orders.customerId', search);
     return buildCondition.or([
       ...referenceConditions,
       buildCondition(matchingTerm, 'is not', null),
+    ]);
+  }
+  if (matchCount > MAX_JOINED_CUSTOMER_COUNT) {
+    return buildCondition.or([
+      ...referenceConditions,
+      buildCondition('orders.customerId', 'in', customerIds),
     ]);
   }
   // A union, because each branch can then use its own index.

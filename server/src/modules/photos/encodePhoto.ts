@@ -6,6 +6,9 @@ const PIXELS_PER_MEGAPIXEL = 1_000_000;
 const MAX_OUTPUT_EDGE_PIXELS = 1024;
 const RASTER_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif'];
 
+// No photo is processed twice, so the operation cache would only hold memory.
+sharp.cache(false);
+
 function rejectUnreadablePhoto(): never {
   throw createInputError(
     'file',

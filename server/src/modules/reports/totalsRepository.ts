@@ -117,7 +117,7 @@ export function sumTotalsByGroup<Name extends MeasureName>(
 
 export function sumTotalsByLocationAndGroup<Name extends MeasureName>(
   scope: BusinessScope,
-  dimension: Exclude<Dimension, 'item'>,
+  dimension: Exclude<Dimension, 'item' | 'coupon'>,
   filter: TotalsFilter,
   names: readonly Name[],
 ): Promise<(GroupTotals<Name> & {locationId: string})[]> {
@@ -157,8 +157,11 @@ export async function sumPromotionTotals(
   if (ids.length === 0) {
     return new Map();
   }
-  const rows = await selectDimension(scope, dimension)
-    .where('period', '=', 'month')
+  let query = selectDimension(scope, dimension).where('period', '=', 'month');
+  if (hasAllLocationsRows(dimension)) {
+    query = query.where('locationId', '=', ALL_LOCATIONS_ID);
+  }
+  const rows = await query
     .where('groupKey', 'in', ids)
     .select('groupKey')
     .select(buildSums(PROMOTION_MEASURES))

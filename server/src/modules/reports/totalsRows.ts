@@ -17,9 +17,9 @@ export const MEASURE_NAMES = Object.keys(ZERO_MEASURES) as MeasureName[];
 /** The `locationId` of rows that sum all of a business's locations. */
 export const ALL_LOCATIONS_ID = '*';
 
-/** Only items have enough groups to need such rows. For a channel, they would serialize the sales of all locations. */
+/** Only items and coupons have enough groups to need such rows. For a channel, they would serialize the sales of all locations. */
 export function hasAllLocationsRows(dimension: Dimension): boolean {
-  return dimension === 'item';
+  return dimension === 'item' || dimension === 'coupon';
 }
 
 function listRowKeys(
