@@ -9,6 +9,7 @@ import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import type {Option} from '../../../components/options';
 import {SelectSheet} from '../../../components/SelectSheet';
+import {SkeletonList} from '../../../components/Skeleton';
 import {Row} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import type {ImportInput} from '../../../services/importsApi';
@@ -28,7 +29,8 @@ export function ColumnMappingList({
   const {data: locations = []} = useListLocationsQuery();
   const [editedColumn, setEditedColumn] = useState<ImportColumn>();
   const [isLocationSheetOpen, setIsLocationSheetOpen] = useState(false);
-  const {columns, isImporting} = state;
+  const {columns, isImporting, preview, previewError} = state;
+  const isLoading = columns.length === 0 && !preview && !previewError;
   const targetOptions: Option<ImportColumn['target']>[] = [
     {value: null, label: 'Skip'},
     ...listImportTargets(input.resource, locations),
@@ -76,6 +78,7 @@ export function ColumnMappingList({
             />
           </Field>
         )}
+        {isLoading && <SkeletonList rowCount={5} />}
         {columns.length > 0 && (
           <Field label="Import each column as">
             {columns.map(renderColumn)}
