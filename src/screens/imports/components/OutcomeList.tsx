@@ -29,7 +29,7 @@ function OutcomeListRow({
         </Row>
         <Column flex={1} gap="none">
           {row.name ? <Text variant="strong">{row.name}</Text> : null}
-          <Row gap="none" isWrapping style={styles.details}>
+          <Row gap="none" isWrapping>
             {row.details.map(detail => (
               <Text
                 key={detail}
@@ -117,6 +117,5 @@ export function OutcomeList({
 
 const styles = StyleSheet.create({
   rowNumber: {minWidth: 68},
-  details: {columnGap: spacing.lg},
-  detail: {flexShrink: 1},
+  detail: {flexShrink: 1, marginRight: spacing.lg},
 });
