@@ -20,9 +20,9 @@ export async function startLoopbackServer(
     port,
     url: `http://127.0.0.1:${port}`,
     async stop() {
-      const closing = once(httpServer.close(), 'close');
+      const closePromise = once(httpServer.close(), 'close');
       httpServer.closeAllConnections();
-      await closing;
+      await closePromise;
     },
   };
 }

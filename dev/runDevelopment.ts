@@ -26,7 +26,7 @@ export interface DevelopmentApi {
 
 type ApiStarter = (address: ListenAddress) => Promise<DevelopmentApi>;
 
-/** Returns the URL at which this machine reaches a server that listens on `host` and `port`. */
+/** Returns the URL at which a local client reaches a server that listens on `host` and `port`. */
 export function getLocalUrl({host, port}: ListenAddress): string {
   return `http://${WILDCARD_HOSTS.includes(host) ? LOOPBACK_HOST : host}:${port}`;
 }

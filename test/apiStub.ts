@@ -51,7 +51,7 @@ export function createApiStub() {
   const repliesByRoute = new Map<string, Reply[]>();
   const requests: RecordedRequest[] = [];
 
-  function takeReply(route: string) {
+  function dequeueReply(route: string) {
     const replies = repliesByRoute.get(route) ?? [
       new ApiError('not_found', `No stub for ${route}`),
     ];
@@ -67,7 +67,7 @@ export function createApiStub() {
       headers: config.headers.toJSON(),
     };
     requests.push(request);
-    const reply = takeReply(request.route);
+    const reply = dequeueReply(request.route);
     const {status, data, headers} = convertToResponse(
       typeof reply === 'function' ? await reply(request) : reply,
     );

@@ -14,7 +14,7 @@ interface ControlledServices {
   apiUrl: string;
 }
 
-/** Serves the page from which a developer plays the card reader, the storefront and the mail recipient. */
+/** Serves the page from which a developer controls the reader simulator, posts online orders and reads the mail inbox. */
 export function startControlPanel({
   simulator,
   inbox,

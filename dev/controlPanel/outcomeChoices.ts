@@ -2,7 +2,7 @@ import type {SimulatedOutcome} from '../terminal/simulatedReaders';
 
 const OFFLINE_MS = 2000;
 
-/** The first choice is what happens when nothing is queued. */
+/** The first choice is the default when no outcome is queued. */
 export const OUTCOME_CHOICES: {label: string; outcome?: SimulatedOutcome}[] = [
   {label: 'Approve'},
   {label: 'Decline', outcome: {result: 'decline'}},

@@ -16,7 +16,7 @@ import type {RentalPlan} from './rentalPlans';
 import {requireItemBySku, type SeedContext} from './seedContext';
 import {collectAmountDue} from './seedPayments';
 
-/** Leaves a spare unit, so that a late or damaged return rarely blocks a later handover. */
+/** Leaves one unit unreserved, so that a late or damaged return rarely blocks a later handover. */
 const MIN_AVAILABLE_UNITS = 3;
 
 export interface RentalContext extends SeedContext {

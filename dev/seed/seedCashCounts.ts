@@ -24,10 +24,13 @@ async function closeDrawer(
   locationId: string,
 ): Promise<void> {
   const {random} = seed;
-  const cashier = random.pickElement(listLocationStaff(seed, locationId));
-  const {expectedAmount, lastCount} = await getCashDrawer(cashier, locationId);
+  const staffUser = random.pickElement(listLocationStaff(seed, locationId));
+  const {expectedAmount, lastCount} = await getCashDrawer(
+    staffUser,
+    locationId,
+  );
   if (expectedAmount < FLOAT_AMOUNT) {
-    await createCashMovement(cashier, {
+    await createCashMovement(staffUser, {
       locationId,
       type: 'paid_in',
       amount: FLOAT_AMOUNT - expectedAmount,
@@ -38,7 +41,7 @@ async function closeDrawer(
     ? random.pickElement(COUNT_DIFFERENCES)
     : 0;
   const countedAmount = Math.max(expectedAmount, FLOAT_AMOUNT) + difference;
-  await createCashCount(cashier, {
+  await createCashCount(staffUser, {
     locationId,
     previousCountId: lastCount?.id ?? null,
     countedAmount,

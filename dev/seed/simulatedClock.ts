@@ -1,6 +1,6 @@
 type Task = () => Promise<unknown>;
 
-/** A clock that jumps from one scheduled task to the next, so that history is written in time order. */
+/** A clock that advances from one scheduled task to the next, so that history is written in time order. */
 export interface SimulatedClock {
   getCurrentTime(): Date;
   scheduleTask(runAt: Date, task: Task): void;

@@ -17,9 +17,9 @@ interface StateFile {
 }
 
 /**
- * Starts a simulator that remembers its transactions in `statePath`, so that an
- * earlier run's payments can be refunded. It takes the earlier port if that is
- * free, because a request in flight is asked about at the address it was sent to.
+ * Starts a simulator that persists its transactions in `statePath`, so that an
+ * earlier run's payments can be refunded. It reuses the earlier port if that is
+ * free, because a status query goes to the address of the original request.
  */
 export async function startPersistentSimulator(
   statePath: string,

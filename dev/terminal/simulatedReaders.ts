@@ -33,7 +33,7 @@ export interface SimulatedOutcome extends ApprovalAmounts {
   isAbortIgnored?: boolean;
 }
 
-/** What a reader and its acquirer remember. It is plain JSON. */
+/** The JSON-serializable state of the readers and their acquirer. */
 export interface SimulatorState {
   captures: CaptureById;
   responseByServiceId: Record<string, object>;
@@ -54,11 +54,11 @@ interface ActiveTransaction {
   finish(content?: object): void;
 }
 
-/** Every reader of one merchant account. Any reader ID exists, and each does one thing at a time. */
+/** Every reader of one merchant account. Every reader ID is valid, and each reader processes one transaction at a time. */
 export class SimulatedReaders {
   /** Oldest first. */
   readonly requests: NexoRequest[] = [];
-  /** Taken in order by the next payments and refunds. */
+  /** Dequeued in order by the next payments and refunds. */
   readonly queuedOutcomes: SimulatedOutcome[] = [];
   readonly state: SimulatorState;
   private readonly activeByReader = new Map<string, ActiveTransaction>();
@@ -109,11 +109,14 @@ export class SimulatedReaders {
     if (Date.now() < (this.reconnectTimeByReader.get(readerId) ?? 0)) {
       return OFFLINE_REJECTION;
     }
-    const active = this.activeByReader.get(readerId);
+    const activeTransaction = this.activeByReader.get(readerId);
     if (request.AbortRequest) {
       const {ServiceID} = request.AbortRequest.MessageReference;
-      if (active?.serviceId === ServiceID && !active.outcome.isAbortIgnored) {
-        active.finish(
+      if (
+        activeTransaction?.serviceId === ServiceID &&
+        !activeTransaction.outcome.isAbortIgnored
+      ) {
+        activeTransaction.finish(
           buildFailure('Aborted', {message: 'Cancelled at the till'}),
         );
       }
@@ -123,11 +126,11 @@ export class SimulatedReaders {
       return {
         SaleToPOIResponse: buildResponse(
           request,
-          this.answerQuery(request, active),
+          this.handleQuery(request, activeTransaction),
         ),
       };
     }
-    const response = active
+    const response = activeTransaction
       ? this.storeResponse(
           request,
           buildFailure('Busy', {message: 'The reader is busy'}),
@@ -136,12 +139,14 @@ export class SimulatedReaders {
     return response && {SaleToPOIResponse: response};
   }
 
-  private answerQuery(
+  private handleQuery(
     request: NexoRequest,
-    active?: ActiveTransaction,
+    activeTransaction?: ActiveTransaction,
   ): object {
     if (!request.TransactionStatusRequest) {
-      return buildSuccess({POIStatus: {GlobalStatus: active ? 'Busy' : 'OK'}});
+      return buildSuccess({
+        POIStatus: {GlobalStatus: activeTransaction ? 'Busy' : 'OK'},
+      });
     }
     const {ServiceID} = request.TransactionStatusRequest.MessageReference;
     const response = this.state.responseByServiceId[ServiceID];
@@ -150,7 +155,9 @@ export class SimulatedReaders {
           RepeatedMessageResponse: {RepeatedResponseMessageBody: response},
         })
       : buildFailure(
-          active?.serviceId === ServiceID ? 'InProgress' : 'NotFound',
+          activeTransaction?.serviceId === ServiceID
+            ? 'InProgress'
+            : 'NotFound',
         );
   }
 

@@ -8,7 +8,7 @@ import {Touchable} from './Touchable';
 const DIAMETER = 60;
 
 /** The bottom padding that lets a list's last row scroll clear of the button. */
-export const ADD_BUTTON_CLEARANCE = DIAMETER + 2 * spacing.lg;
+export const ADD_BUTTON_INSET = DIAMETER + 2 * spacing.lg;
 
 export interface AddButtonProps {
   /** Read by screen readers, such as "Add item". */

@@ -6,11 +6,7 @@ import {useTheme} from '../context/ThemeContext';
 import {useAsyncAction} from '../hooks/useAsyncAction';
 import {getErrorMessage, isConnectionError} from '../services/requestError';
 import {spacing} from '../theme/theme';
-import {
-  ADD_BUTTON_CLEARANCE,
-  AddButton,
-  type AddButtonProps,
-} from './AddButton';
+import {ADD_BUTTON_INSET, AddButton, type AddButtonProps} from './AddButton';
 import {EmptyState, type EmptyStateProps, ErrorState} from './EmptyState';
 import {ListCell} from './ListCell';
 import {Notice} from './Notice';
@@ -55,7 +51,7 @@ export function List<Item>({
   columnCount = 1,
   rowGap = spacing.md,
   skeletonRowHeight,
-  bottomPadding = addButton ? ADD_BUTTON_CLEARANCE : 0,
+  bottomPadding = addButton ? ADD_BUTTON_INSET : 0,
   ...listProps
 }: ListProps<Item>): ReactElement {
   const {colors} = useTheme();

@@ -41,7 +41,7 @@ export function PagedList<Item extends {id: string}>({
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const loadedItems = usePagedItems(query);
-  // The previous argument's empty result says nothing about the current one.
+  // The previous argument's empty result does not apply to the current one.
   const previousItems = loadedItems?.length ? loadedItems : undefined;
 
   function handleEndReached(): void {

@@ -9,7 +9,7 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const THUMB_DIAMETER = 26;
-const THUMB_TRAVEL = 20;
+const THUMB_TRANSLATE_X = 20;
 const TRACK_PADDING = 3;
 
 interface SwitchProps {
@@ -35,7 +35,7 @@ export function Switch({
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {
-        translateX: withTiming(value ? THUMB_TRAVEL : 0, {
+        translateX: withTiming(value ? THUMB_TRANSLATE_X : 0, {
           duration: TRANSITION_DURATION_MS,
         }),
       },
@@ -71,7 +71,7 @@ const useStyles = createStyleHook(({colors}) => ({
     minHeight: sizes.touchTarget,
   },
   track: {
-    width: THUMB_DIAMETER + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    width: THUMB_DIAMETER + THUMB_TRANSLATE_X + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,
     borderRadius: radii.round,
     backgroundColor: colors.inputBorder,

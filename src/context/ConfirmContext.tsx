@@ -22,27 +22,35 @@ interface PendingConfirmation {
 const ConfirmContext = createContext<Confirm | null>(null);
 
 export function ConfirmProvider({children}: PropsWithChildren): ReactElement {
-  const [pending, setPending] = useState<PendingConfirmation | null>(null);
+  const [pendingConfirmation, setPendingConfirmation] =
+    useState<PendingConfirmation | null>(null);
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const confirm = useCallback<Confirm>(
-    options => new Promise(resolve => setPending({options, resolve})),
+    options =>
+      new Promise(resolve => setPendingConfirmation({options, resolve})),
     [],
   );
 
   // A question that is replaced, or outlived by its session, counts as declined.
-  useEffect(() => () => pending?.resolve(false), [pending]);
-  useEffect(() => () => setPending(null), [isSignedIn]);
+  useEffect(
+    () => () => pendingConfirmation?.resolve(false),
+    [pendingConfirmation],
+  );
+  useEffect(() => () => setPendingConfirmation(null), [isSignedIn]);
 
   function handleAnswer(isConfirmed: boolean): void {
-    pending?.resolve(isConfirmed);
-    setPending(null);
+    pendingConfirmation?.resolve(isConfirmed);
+    setPendingConfirmation(null);
   }
 
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {pending && (
-        <ConfirmDialog {...pending.options} onAnswer={handleAnswer} />
+      {pendingConfirmation && (
+        <ConfirmDialog
+          {...pendingConfirmation.options}
+          onAnswer={handleAnswer}
+        />
       )}
     </ConfirmContext>
   );

@@ -14,7 +14,7 @@ interface CachedPage {
   orders: OrderSummary[];
 }
 
-/** What stays readable offline. Both arrays start with the most recently changed entry. */
+/** The orders that are cached for offline use. Both arrays start with the most recently changed entry. */
 interface OrderCacheState {
   firstPages: CachedPage[];
   orders: Order[];

@@ -4,7 +4,7 @@ import type {AffiliateTerms, CouponTerms} from '@dueback/domain/pricing/totals';
 
 import {api} from './api';
 
-/** The lookups are mutations, so that no cached answer accepts a code that has run out. */
+/** The lookups are mutations, so that no cached answer accepts a code that is no longer redeemable. */
 export const cartApi = api.injectEndpoints({
   endpoints: build => ({
     listCartDiscounts: build.query<{data: Discount[]}, void>({

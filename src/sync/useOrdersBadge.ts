@@ -12,7 +12,7 @@ export function useOrdersBadge(): void {
   const count = useAppSelector(selectUnseenOrderCount);
 
   useEffect(() => {
-    function clearIfSeen(): void {
+    function clearBadgeIfVisible(): void {
       if (
         navigation?.isReady() &&
         navigation.getCurrentRoute()?.name === 'Orders'
@@ -21,7 +21,7 @@ export function useOrdersBadge(): void {
       }
     }
     dispatch(drawerBadgeChanged({routeName: 'Orders', count}));
-    clearIfSeen();
-    return navigation?.addListener('state', clearIfSeen);
+    clearBadgeIfVisible();
+    return navigation?.addListener('state', clearBadgeIfVisible);
   }, [count, dispatch, navigation]);
 }

@@ -12,7 +12,7 @@ export async function createStockedLocation(store, item, units) {
   return location;
 }
 
-export function takeOutOfService(store, item, fields = {}) {
+export function createDowntime(store, item, fields = {}) {
   return store.api.post('/downtimes', {
     locationId: store.location.id,
     itemId: item.id,

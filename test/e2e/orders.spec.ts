@@ -10,7 +10,7 @@ import {
 } from './orderActions';
 
 /** Keeps a same-day correction from crossing midnight. The sign of an Etc/GMT zone is inverted. */
-function moveLocationToMidday(store) {
+function setMiddayTimezone(store) {
   const hoursBehindUtc = new Date(store.getInstant(0)).getUTCHours() - 12;
   const timezone = `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
   return store.api.patch(`/locations/${store.location.id}`, {timezone});
@@ -137,7 +137,7 @@ test('an Admin repays a card refund that failed', async ({page, store}) => {
 
 test('an undone handover leaves the order confirmed', async ({page, store}) => {
   const order = await store.createOutOrder(await store.createItem());
-  await moveLocationToMidday(store);
+  await setMiddayTimezone(store);
   await openOrder(page, store, order);
 
   await pressMenuAction(page, 'Undo check-out');
@@ -148,7 +148,7 @@ test('an undone handover leaves the order confirmed', async ({page, store}) => {
 });
 
 test('a voided payment is due again', async ({page, store}) => {
-  await moveLocationToMidday(store);
+  await setMiddayTimezone(store);
   await openOrder(
     page,
     store,

@@ -1,6 +1,6 @@
 import {formatInTimezone} from '@dueback/domain/time/format';
 
-import {createStockedLocation, takeOutOfService} from '../api/planningFixture';
+import {createStockedLocation, createDowntime} from '../api/planningFixture';
 import {openDrawerScreen, pressButton, signIn} from './appActions';
 import {expect, test} from './fixtures';
 import {
@@ -50,7 +50,7 @@ test("another item clears a shortage from the order's detail", async ({
   const item = await store.createItem({units: 1});
   await store.createItem({name: 'Road bike'});
   const order = await store.createConfirmedOrder(item, {startHours: 24});
-  await takeOutOfService(store, item);
+  await createDowntime(store, item);
   await openOrder(page, store, order);
 
   await pressButton(page, 'Fix');
@@ -127,7 +127,7 @@ test('a tile that another tablet takes out of service says where the item is fre
   await signInAtHarborStreet(page, store);
   await expect(getTile(page)).toBeEnabled();
 
-  await takeOutOfService(store, item, {endAt: store.getInstant(48)});
+  await createDowntime(store, item, {endAt: store.getInstant(48)});
 
   await expect(getTile(page)).toBeDisabled();
   await expect(page.getByText('2 at Lakeside')).toBeVisible();

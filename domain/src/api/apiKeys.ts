@@ -8,7 +8,7 @@ export type CreateApiKeyInput = z.output<typeof createApiKeySchema>;
 
 export interface ApiKey extends CreateApiKeyInput {
   id: string;
-  /** The key's last characters, which tell two keys apart. */
+  /** The key's last characters, which distinguish two keys. */
   keySuffix: string;
   createdAt: string;
   lastUsedAt: string | null;

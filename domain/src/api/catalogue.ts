@@ -198,7 +198,7 @@ export interface ItemAvailability {
   availableUnits: number;
 }
 
-/** What the setup checklist needs to know about the catalogue. */
+/** The catalogue state that the setup checklist depends on. */
 export interface SetupProgress {
   hasCategory: boolean;
   /** Null while the business has no item. */

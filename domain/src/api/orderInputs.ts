@@ -64,7 +64,7 @@ export const editOrderSchema = z.strictObject({
   endAt: minuteInstantSchema.optional(),
   lines: lineRequestsSchema.optional(),
   customerId: idSchema.nullish(),
-  /** For a draft whose coupon ran out before it was paid. */
+  /** For a draft whose coupon became unredeemable before payment. */
   removeCoupon: z.boolean().optional(),
 });
 

@@ -132,12 +132,12 @@ function calculateBruteForceUnits({
 }) {
   let availableUnits = units;
   for (let hour = startHours; hour < endHours; hour += 1) {
-    const occupying = reservations.filter(reservation =>
+    const occupyingReservations = reservations.filter(reservation =>
       isOccupiedAtHour(reservation, Math.max(hour, nowHours), nowHours),
     );
     availableUnits = Math.min(
       availableUnits,
-      units - occupying.reduce((sum, {qty}) => sum + qty, 0),
+      units - occupyingReservations.reduce((sum, {qty}) => sum + qty, 0),
     );
   }
   return Math.max(0, availableUnits);

@@ -95,7 +95,7 @@ export function filterOverlappingReservations(
 }
 
 /** Returns units minus reservations at the busiest instant of `interval`. Negative is a shortage. */
-export function calculateSpareUnits(
+export function calculateUnreservedUnits(
   stock: ItemStock,
   interval: Interval,
   now: Date,
@@ -129,7 +129,7 @@ export function calculateAvailableUnits(
   interval: Interval,
   now: Date,
 ): number {
-  return Math.max(0, calculateSpareUnits(stock, interval, now));
+  return Math.max(0, calculateUnreservedUnits(stock, interval, now));
 }
 
 /** Returns the units that are in the store and in service at `now`, whoever has booked them. */

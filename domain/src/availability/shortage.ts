@@ -1,5 +1,5 @@
 import {
-  calculateSpareUnits,
+  calculateUnreservedUnits,
   type ItemStock,
   type Reservation,
 } from './availability';
@@ -18,7 +18,7 @@ export function calculateMissingUnits(
   if (reservation.state !== 'booked' || reservation.endMs <= now.getTime()) {
     return 0;
   }
-  return Math.max(0, -calculateSpareUnits(stock, reservation, now));
+  return Math.max(0, -calculateUnreservedUnits(stock, reservation, now));
 }
 
 /** Returns how many units of a booking, itself among `stock.reservations`, may be unavailable. */

@@ -41,13 +41,13 @@ export function explainShortage(
   orderById: ReadonlyMap<string | null, OrderReference>,
   now: Date,
 ): ExplainedShortage {
-  const overlapping = filterOverlappingReservations(
+  const overlappingReservations = filterOverlappingReservations(
     stock.reservations,
     booking,
     now,
   );
   const filterByCause = (cause: ShortageCause | null): Reservation[] =>
-    overlapping.filter(
+    overlappingReservations.filter(
       reservation => getUnplannedCause(reservation, now) === cause,
     );
   const listOrders = (reservations: Reservation[]): OrderReference[] => [
@@ -57,16 +57,20 @@ export function explainShortage(
   ];
 
   const causes = new Set(
-    overlapping.flatMap(
+    overlappingReservations.flatMap(
       reservation => getUnplannedCause(reservation, now) ?? [],
     ),
   );
-  const planned = filterByCause(null);
+  const plannedReservations = filterByCause(null);
   // Planned reservations exceed the units only after a paid online order or a reduction, whichever came last.
   if (
-    calculateMissingUnits({...stock, reservations: planned}, booking, now) > 0
+    calculateMissingUnits(
+      {...stock, reservations: plannedReservations},
+      booking,
+      now,
+    ) > 0
   ) {
-    const isOversold = listOrders(planned).some(
+    const isOversold = listOrders(plannedReservations).some(
       ({channel, confirmedAt}) =>
         channel === 'online' &&
         getEpochMs(confirmedAt ?? 0) > getEpochMs(stock.reducedAt ?? 0),

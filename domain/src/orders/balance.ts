@@ -64,7 +64,7 @@ export function listSourceTenders(
   );
 }
 
-/** Sums, with their signs, the payments in `status` that brought in or drew on `source`. */
+/** Sums, with their signs, the payments in `status` whose tender or source tender is `source`. */
 function sumMovements(
   payments: readonly PaymentRecord[],
   source: Tender,

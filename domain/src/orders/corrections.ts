@@ -30,7 +30,7 @@ export function canVoidTender(
   now: Date,
   timezone: string,
 ): boolean {
-  const isDrawnOn = order.payments.some(
+  const hasOutgoingPayment = order.payments.some(
     payment =>
       payment.sourceTenderId === tender.id && payment.status !== 'failed',
   );
@@ -40,7 +40,7 @@ export function canVoidTender(
     tender.status === 'succeeded' &&
     (tender.processor === 'cash' || tender.processor === 'standalone') &&
     isSameBusinessDate(tender.settledAt ?? tender.createdAt, now, timezone) &&
-    !isDrawnOn
+    !hasOutgoingPayment
   );
 }
 

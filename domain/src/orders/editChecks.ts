@@ -71,7 +71,7 @@ export function assertEditAllowed(
   }
 }
 
-/** Refuses a lower price that would give back what a refund or a write-off already has. */
+/** Refuses a price reduction that would repeat the credit of an earlier refund or write-off. */
 export function assertNoRepeatedCredit(
   order: OrderRecord,
   editedOrder: OrderRecord,

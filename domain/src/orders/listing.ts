@@ -38,7 +38,7 @@ export function getOrderTab(
   return isOverdue(order, now) ? 'overdue' : TAB_BY_STATUS[order.status];
 }
 
-/** Whether money is owed in either direction, is on its way, or may have moved. */
+/** Whether money is owed in either direction, or a tender is pending or has an unknown outcome. */
 export function isUnsettled(
   order: OrderRecord,
   balance: OrderBalance,

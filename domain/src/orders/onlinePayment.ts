@@ -69,7 +69,7 @@ function appendWarning(order: OrderRecord, warning: string): OrderRecord {
   return {...order, warnings: [...new Set([...order.warnings, warning])]};
 }
 
-/** A draft holds no use of its coupon, which can therefore run out before the payment. */
+/** A draft holds no use of its coupon, which can therefore reach `maxUses` before the payment. */
 export function appendCouponWarning(
   order: OrderRecord,
   coupon: Coupon | undefined,
@@ -119,11 +119,11 @@ function adjustToAmountPaid(
 
 /** A larger deposit is held in full until check-in. The negative reduction keeps it through an edit. */
 function raiseDeposit(order: OrderRecord, depositAmount: number): OrderRecord {
-  const increase = Math.max(0, depositAmount - order.deposit);
+  const depositIncrease = Math.max(0, depositAmount - order.deposit);
   return {
     ...order,
-    deposit: order.deposit + increase,
-    depositReduction: order.depositReduction - increase,
+    deposit: order.deposit + depositIncrease,
+    depositReduction: order.depositReduction - depositIncrease,
   };
 }
 

@@ -49,7 +49,7 @@ function splitPayment(order: OrderRecord, amount: number): TenderPart[] {
   ];
 }
 
-function takeCash(
+function recordCashPayment(
   order: OrderRecord,
   input: PaymentInput,
   context: OrderContext,
@@ -94,7 +94,7 @@ export function takePayment(
     throw new ApiError('amount_exceeds_due', message, {amountDue});
   }
   if (input.method === 'cash') {
-    return takeCash(order, input, context);
+    return recordCashPayment(order, input, context);
   }
   const {readerId} = context.location;
   if (!readerId) {

@@ -10,9 +10,9 @@ import {calculateOrderBalance} from './balance';
 import {cancelOrder} from './cancellation';
 import {applyReaderOutcome, settleUnknownOutcome} from './readerOutcome';
 
-const APPROVED = {type: 'approved', approval: {}};
-const UNKNOWN = {type: 'unknown'};
-const NOT_STARTED = {type: 'not_started', failureReason: 'Busy'};
+const APPROVED_OUTCOME = {type: 'approved', approval: {}};
+const UNKNOWN_OUTCOME = {type: 'unknown'};
+const NOT_STARTED_OUTCOME = {type: 'not_started', failureReason: 'Busy'};
 
 const applyOutcome = (order, outcome, hours = 0) =>
   applyReaderOutcome(
@@ -30,25 +30,37 @@ const startPayment = () =>
   );
 
 const startRefund = () =>
-  cancelOrder(applyOutcome(startPayment(), APPROVED), {}, createContext());
+  cancelOrder(
+    applyOutcome(startPayment(), APPROVED_OUTCOME),
+    {},
+    createContext(),
+  );
 
 describe('applyReaderOutcome', () => {
   it('ignores a repeated late approval', () => {
-    const order = applyOutcome(applyOutcome(startPayment(), UNKNOWN), APPROVED);
+    const order = applyOutcome(
+      applyOutcome(startPayment(), UNKNOWN_OUTCOME),
+      APPROVED_OUTCOME,
+    );
 
     expect(
-      applyReaderOutcome(order, order.tenders[0].id, APPROVED, createContext()),
+      applyReaderOutcome(
+        order,
+        order.tenders[0].id,
+        APPROVED_OUTCOME,
+        createContext(),
+      ),
     ).toBe(order);
   });
 
   it('keeps a refund pending while the reader is busy', () => {
-    const order = applyOutcome(startRefund(), NOT_STARTED);
+    const order = applyOutcome(startRefund(), NOT_STARTED_OUTCOME);
 
     expect(calculateOrderBalance(order).refundPending).toBe(2000);
   });
 
   it('fails a refund that has not started after an hour', () => {
-    const order = applyOutcome(startRefund(), NOT_STARTED, 1);
+    const order = applyOutcome(startRefund(), NOT_STARTED_OUTCOME, 1);
 
     expect(calculateOrderBalance(order).refundDue).toBe(2000);
   });
@@ -57,7 +69,7 @@ describe('applyReaderOutcome', () => {
 describe('settleUnknownOutcome', () => {
   const settleOutcome = (order, outcome, contextFields = {}) =>
     settleUnknownOutcome(
-      applyOutcome(order, UNKNOWN),
+      applyOutcome(order, UNKNOWN_OUTCOME),
       {paymentId: order.payments.at(-1).id, outcome},
       createContext({hours: 24, ...contextFields}),
     );

@@ -1,4 +1,4 @@
-/** Decides what a card reader's answer, or the lack of one, means for a tender. */
+/** Maps a card reader's response, or its absence, to a tender's status. */
 import {assertAdmin} from '../access/permissions';
 import {ApiError} from '../api/errors';
 import type {SettleOutcomeInput} from '../api/readers';
@@ -11,7 +11,7 @@ import {approveTender, failTender, type TenderApproval} from './settlement';
 import {replaceTender, requirePaymentTender, requireTender} from './tenders';
 import type {OrderRecord, Tender} from './types';
 
-/** How long a reader is trusted to remember a transaction. After it, an Admin settles the outcome. */
+/** How long a reader is assumed to retain a transaction. After it, an Admin settles the outcome. */
 export const OUTCOME_RETENTION_MS = DAY_MS;
 const REFUND_RETRY_WINDOW_MS = HOUR_MS;
 export const READER_DISCONNECTED_MESSAGE =

@@ -19,7 +19,7 @@ export interface TenderApproval extends Partial<ProcessorDetails> {
 
 export interface TenderFailure extends Partial<ProcessorDetails> {
   failureReason: string;
-  /** True when money may have moved all the same. */
+  /** True when money may have moved despite the failure. */
   isOutcomeUnknown?: boolean;
 }
 

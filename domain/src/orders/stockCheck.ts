@@ -66,23 +66,31 @@ function listOccupancies(
 }
 
 function listAddedDemands(
-  held: Occupancy | undefined,
-  needed: Occupancy,
+  heldOccupancy: Occupancy | undefined,
+  requiredOccupancy: Occupancy,
 ): StockDemand[] {
   const isCoveredInPart =
-    held &&
-    held.qty >= needed.qty &&
-    held.startMs < needed.endMs &&
-    needed.startMs < held.endMs;
+    heldOccupancy &&
+    heldOccupancy.qty >= requiredOccupancy.qty &&
+    heldOccupancy.startMs < requiredOccupancy.endMs &&
+    requiredOccupancy.startMs < heldOccupancy.endMs;
   if (!isCoveredInPart) {
-    return [{...needed, type: 'period'}];
+    return [{...requiredOccupancy, type: 'period'}];
   }
   const demands: StockDemand[] = [];
-  if (needed.startMs < held.startMs) {
-    demands.push({...needed, type: 'period', endMs: held.startMs});
+  if (requiredOccupancy.startMs < heldOccupancy.startMs) {
+    demands.push({
+      ...requiredOccupancy,
+      type: 'period',
+      endMs: heldOccupancy.startMs,
+    });
   }
-  if (needed.endMs > held.endMs) {
-    demands.push({...needed, type: 'extension', startMs: held.endMs});
+  if (requiredOccupancy.endMs > heldOccupancy.endMs) {
+    demands.push({
+      ...requiredOccupancy,
+      type: 'extension',
+      startMs: heldOccupancy.endMs,
+    });
   }
   return demands;
 }
@@ -105,17 +113,19 @@ export function listStockDemands(
     previous?.status === 'confirmed' && current.status === 'out';
 
   return listOccupancies(deriveRentalReservations(current), now).flatMap(
-    needed => {
-      const held = heldOccupancies.find(({itemId}) => itemId === needed.itemId);
-      const presence: StockDemand = {
-        ...needed,
+    requiredOccupancy => {
+      const heldOccupancy = heldOccupancies.find(
+        ({itemId}) => itemId === requiredOccupancy.itemId,
+      );
+      const presenceDemand: StockDemand = {
+        ...requiredOccupancy,
         type: 'presence',
         startMs: now.getTime(),
         endMs: now.getTime(),
       };
       return [
-        ...(isHandover ? [presence] : []),
-        ...listAddedDemands(held, needed),
+        ...(isHandover ? [presenceDemand] : []),
+        ...listAddedDemands(heldOccupancy, requiredOccupancy),
       ];
     },
   );

@@ -33,7 +33,7 @@ interface SurplusRefund {
   repayment?: {processor: TenderProcessor; providerRef: string | null};
 }
 
-/** Spreads `amount` over the tenders that still have money in `account`, newest first. */
+/** Allocates `amount` to the tenders that still have money in `account`, newest first. */
 export function allocateToSources(
   order: OrderRecord,
   account: Account,

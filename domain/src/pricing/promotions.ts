@@ -81,7 +81,7 @@ export function getAffiliateTerms({
   return {id, code, commissionPct};
 }
 
-/** Returns the active discount that takes the most off `subtotal`; the first one on a tie. */
+/** Returns the active discount with the largest amount for `subtotal`; the first one on a tie. */
 export function selectAutomaticDiscount(
   discounts: readonly Discount[],
   subtotal: number,

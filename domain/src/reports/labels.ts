@@ -4,7 +4,7 @@ import type {TenderProcessor, TenderType} from '../orders/types';
 import {formatInTimezone} from '../time/format';
 import {type DateRange, getYearStart} from './dateRanges';
 
-/** Unlike a receipt, a report tells the two card processors apart, because they pay out separately. */
+/** Unlike a receipt, a report distinguishes the two card processors, because they pay out separately. */
 export const REPORT_LABEL_BY_PROCESSOR: Record<TenderProcessor, string> = {
   cash: 'Cash',
   nexo: 'Card reader',

@@ -6,7 +6,7 @@ export function isNumericColumn<Row>({type}: TableColumn<Row>): boolean {
   return type === 'money' || type === 'number' || type === 'percent';
 }
 
-/** Returns null for a column whose values do not add up to anything. */
+/** Returns null for a column whose values are not summable. */
 export function sumColumn<Row>(
   rows: readonly Row[],
   column: TableColumn<Row>,

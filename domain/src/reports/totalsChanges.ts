@@ -68,17 +68,17 @@ function deriveUntaxedChanges(
   previous: OrderRecord | null,
   current: OrderRecord,
 ): UndatedTotalsChange[] {
-  const increase =
+  const amountDelta =
     calculateUntaxedAmount(current) -
     (previous ? calculateUntaxedAmount(previous) : 0);
-  if (increase === 0) {
+  if (amountDelta === 0) {
     return [];
   }
   return [
     ...createChanges('tax_rate', String(current.terms.taxRatePct), {
-      netSales: -increase,
+      netSales: -amountDelta,
     }),
-    ...createChanges('tax_rate', '0', {netSales: increase}),
+    ...createChanges('tax_rate', '0', {netSales: amountDelta}),
   ];
 }
 
@@ -114,12 +114,12 @@ function deriveDepositChanges(
   previous: OrderRecord | null,
   current: OrderRecord,
 ): UndatedTotalsChange[] {
-  const increase =
+  const amountDelta =
     calculateOrderBalance(current).depositHeld -
     (previous ? calculateOrderBalance(previous).depositHeld : 0);
   return createChanges('deposit', '', {
-    receivedAmount: Math.max(0, increase),
-    refundedAmount: Math.max(0, -increase),
+    receivedAmount: Math.max(0, amountDelta),
+    refundedAmount: Math.max(0, -amountDelta),
   });
 }
 

@@ -59,7 +59,7 @@ async function* generateCsv<Row>(
   }
 }
 
-/** Batches are read at the pace of the client, so memory does not grow with the file. */
+/** Batches are read with backpressure, so memory does not grow with the file. */
 export function createCsvDownload<Row>({
   fileName,
   currency,

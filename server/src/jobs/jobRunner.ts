@@ -24,7 +24,7 @@ export type JobHandler = (
 
 /**
  * Returns a delay in proportion to the job's age, so that delays grow
- * exponentially. `attemptCount` is no measure, because polling raises it too.
+ * exponentially. `attemptCount` is not used, because polling also increments it.
  */
 export function calculateBackoffMs(job: Job, now: Date, ageRatio = 1): number {
   const delayMs = (now.getTime() - job.createdAt.getTime()) * ageRatio;

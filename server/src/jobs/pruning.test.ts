@@ -169,7 +169,7 @@ describe('after a year, pruning keeps', () => {
   it('a draft that changes while the deletion waits for its lock', async () => {
     const draft = await store.createDraft(item);
     const transaction = await holdOrderLock(server.context.database, draft);
-    const pruning = pruneAfterDays(365);
+    const pruningPromise = pruneAfterDays(365);
     await expect
       .poll(() =>
         countRunningStatements(server.context.database, 'delete from `orders`'),
@@ -182,7 +182,7 @@ describe('after a year, pruning keeps', () => {
       .where('id', '=', draft.id)
       .execute();
     await transaction.commit().execute();
-    await pruning;
+    await pruningPromise;
 
     expect(await countRows('orders')).toBe(1);
   });

@@ -71,7 +71,7 @@ export function buildPaymentMessage(
     category: 'Payment',
     serviceId,
     content: {
-      // A reader without a printer fails the payment unless the till handles the receipt.
+      // A reader without a printer fails the payment unless the POS handles the receipt.
       SaleData: buildSaleData(transaction, 'tenderOption=ReceiptHandler'),
       PaymentTransaction: {
         AmountsReq: {

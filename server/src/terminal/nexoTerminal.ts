@@ -123,7 +123,7 @@ async function sendTransaction(
   if (failure === 'interrupted' || failure === 'unexpected_status') {
     return {type: 'unknown'};
   }
-  // An unreachable provider may come back. The other failures need an Admin.
+  // `unreachable` is transient. The other failures require an Admin's action.
   return {
     type: failure === 'unreachable' ? 'not_started' : 'declined',
     failureReason: MESSAGE_BY_FAILURE[failure],

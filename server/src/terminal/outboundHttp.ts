@@ -101,8 +101,8 @@ export async function postJson({
       return true;
     },
   });
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), timeoutMs);
+  const timeoutController = new AbortController();
+  const timer = setTimeout(() => timeoutController.abort(), timeoutMs);
   try {
     const response = await axios.post(href, body, {
       headers,
@@ -113,8 +113,8 @@ export async function postJson({
       maxContentLength: MAX_RESPONSE_BYTES,
       validateStatus: null,
       signal: signal
-        ? AbortSignal.any([signal, timeout.signal])
-        : timeout.signal,
+        ? AbortSignal.any([signal, timeoutController.signal])
+        : timeoutController.signal,
     });
     return {status: response.status, body: response.data};
   } catch (error) {

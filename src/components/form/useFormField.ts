@@ -28,7 +28,7 @@ interface FormField {
   error: string | undefined;
 }
 
-/** Binds a field to its form, and tells the form that this field displays its own error. */
+/** Binds a field to its form, and registers that this field displays its own error. */
 export function useFormField<Values extends FieldValues>(
   {fieldControl, mountedFieldNames}: FieldOwner<Values>,
   name: FieldPath<Values>,

@@ -16,10 +16,12 @@ const MINUTES_PER_HOUR = 60;
  * time and, unlike UTC, makes the calendar highlight the device's current date.
  */
 function getPickerTimezone(): string {
-  const hoursWest = Math.round(
+  const hoursBehindUtc = Math.round(
     new Date().getTimezoneOffset() / MINUTES_PER_HOUR,
   );
-  return hoursWest < 0 ? `Etc/GMT${hoursWest}` : `Etc/GMT+${hoursWest}`;
+  return hoursBehindUtc < 0
+    ? `Etc/GMT${hoursBehindUtc}`
+    : `Etc/GMT+${hoursBehindUtc}`;
 }
 
 export function IosDateTimePicker({

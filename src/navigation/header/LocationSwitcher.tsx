@@ -29,7 +29,7 @@ export function LocationSwitcher({
   const confirmDiscard = useDiscardConfirmation();
   const isCheckout = useRoute().name === 'Checkout';
 
-  function confirmLeaving(): Promise<boolean> {
+  function confirmLocationSwitch(): Promise<boolean> {
     return isCheckout
       ? confirm({
           title: 'A card payment is in progress',
@@ -47,7 +47,7 @@ export function LocationSwitcher({
     );
     if (
       locationId !== location.id &&
-      (!isRemovalPrevented || (await confirmLeaving()))
+      (!isRemovalPrevented || (await confirmLocationSwitch()))
     ) {
       dispatch(locationSelected(locationId));
     }

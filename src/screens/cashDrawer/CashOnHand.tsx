@@ -25,7 +25,7 @@ function shortenAmountText(amountText: string): string {
 }
 
 interface CashOnHandProps {
-  /** True at the foot of the rail, false on the drawer's accent head. */
+  /** True in the rail's footer, false in the drawer's accent header. */
   isRail: boolean;
 }
 

@@ -51,9 +51,9 @@ it('opens Transfers from the menu on a phone', async () => {
 });
 
 it('sends the order after a category moves up', async () => {
-  const water = {...CATEGORY, id: 'category-2', name: 'Water', sort: 1};
+  const waterCategory = {...CATEGORY, id: 'category-2', name: 'Water', sort: 1};
   const {apiStub} = await renderCatalogue({
-    'GET /categories': createPage([CATEGORY, water]),
+    'GET /categories': createPage([CATEGORY, waterCategory]),
     'PUT /categories/order': {},
   });
 

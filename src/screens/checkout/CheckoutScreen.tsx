@@ -14,7 +14,7 @@ import {PartPaymentResult} from './components/PartPaymentResult';
 import {PaymentForm} from './components/PaymentForm';
 import {findLatestPaymentTender} from './paymentTenders';
 
-/** Shows whatever the order's state calls for, so it is the same after a reply, a poll or a restart. */
+/** Renders from the state of `order` alone, so the view is the same after a reply, a poll or a restart. */
 function Checkout({order}: {order: Order}): ReactElement {
   const navigation = useAppNavigation();
   const latestTender = findLatestPaymentTender(order);

@@ -7,7 +7,7 @@ const NOTE_MULTIPLES = [1, 5, 10, 20, 50, 100];
 
 /** Returns the round amounts above `amount` that a customer is likely to hand over, ascending. */
 export function listQuickAmounts(amount: number, currency: string): number[] {
-  // Cash comes in hundreds where the currency has no minor unit, and in larger notes for a large amount.
+  // Banknotes are multiples of 100 where the currency has no minor unit, and larger for a large amount.
   const exponent = Math.max(
     2,
     getCurrencyDigits(currency),

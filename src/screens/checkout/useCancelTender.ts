@@ -1,4 +1,3 @@
-import {requireFound} from '@dueback/domain/api/errors';
 import type {Order} from '@dueback/domain/api/orders';
 import {isOutgoingTender} from '@dueback/domain/orders/tenders';
 import type {Tender} from '@dueback/domain/orders/types';
@@ -6,14 +5,7 @@ import type {Tender} from '@dueback/domain/orders/types';
 import {useConfirm} from '../../context/ConfirmContext';
 import {type AsyncAction, useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCancelPaymentMutation} from '../../services/paymentsApi';
-
-/** The API addresses a tender through any one of its payments. */
-export function getTenderPaymentId(order: Order, tender: Tender): string {
-  return requireFound(
-    order.payments.find(({tenderId}) => tenderId === tender.id),
-    'Payment',
-  ).id;
-}
+import {getTenderPaymentId} from './paymentTenders';
 
 interface TenderCancellation extends AsyncAction<[]> {
   /** A reader may still approve the payment after the request. */

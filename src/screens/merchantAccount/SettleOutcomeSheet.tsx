@@ -1,4 +1,3 @@
-import {requireFound} from '@dueback/domain/api/errors';
 import type {Order} from '@dueback/domain/api/orders';
 import {settleOutcomeSchema} from '@dueback/domain/api/readers';
 import {getSaleReference} from '@dueback/domain/orders/readerOutcome';
@@ -13,6 +12,7 @@ import {Text} from '../../components/Text';
 import {useToast} from '../../context/ToastContext';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useSettleOutcomeMutation} from '../../services/readersApi';
+import {getTenderPaymentId} from '../checkout/paymentTenders';
 
 const PAYMENT_CHOICE = {
   options: [
@@ -56,11 +56,8 @@ export function SettleOutcomeSheet({
     schema: settleOutcomeSchema,
     defaultValues: {providerRef: ''},
     async onSubmit(values) {
-      const payment = requireFound(
-        order.payments.find(({tenderId}) => tenderId === tender.id),
-        'Payment',
-      );
-      await settleOutcome({paymentId: payment.id, ...values}).unwrap();
+      const paymentId = getTenderPaymentId(order, tender);
+      await settleOutcome({paymentId, ...values}).unwrap();
       toast.showSuccess('Result recorded');
       onClose();
     },

@@ -112,8 +112,11 @@ export function getOrderActions(
       ? {...option, label: 'Extend'}
       : option,
   );
-  const primary = options.find(option =>
+  const primaryAction = options.find(option =>
     PRIMARY_ACTION_NAMES.includes(option.value),
   );
-  return {primary, secondary: options.filter(option => option !== primary)};
+  return {
+    primary: primaryAction,
+    secondary: options.filter(option => option !== primaryAction),
+  };
 }

@@ -49,7 +49,7 @@ function getStatusBadge(order: OrderSummary, now: Date): OrderBadge {
   };
 }
 
-/** Returns the money that has yet to reach the customer, whether or not its refund has started. */
+/** Returns the amount owed to the customer, whether or not its refund has started. */
 export function getAmountOwed(order: OrderSummary): number {
   return order.refundDue + order.refundPending;
 }

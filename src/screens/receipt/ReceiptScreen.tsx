@@ -61,16 +61,16 @@ function Receipt({
   const navigation = useAppNavigation();
   const {formatDateTime} = useFormatters();
   const handover = useHandover(order);
-  const startsLater = isEarlyHandover(order, useNow());
+  const isBeforeStart = isEarlyHandover(order, useNow());
   const canHandOver =
     isActionAllowed(order, 'handover') &&
     order.amountDue === 0 &&
-    (isCollection || !startsLater);
+    (isCollection || !isBeforeStart);
   // Checkout has already shown the change of a part payment.
   const change =
     order.amountDue === 0 ? getTenderChange(findLatestPaymentTender(order)) : 0;
   const pickupText =
-    startsLater && order.status === 'confirmed'
+    isBeforeStart && order.status === 'confirmed'
       ? `Pickup ${formatDateTime(order.startAt)}\n`
       : '';
 

@@ -24,7 +24,7 @@ import {useAddToCart} from './useAddToCart';
 import {useRegisterData} from './useRegisterData';
 
 const SEARCH_LABEL = 'Search name or SKU';
-const replyNever = () => new Promise(() => {});
+const createPendingReply = () => new Promise(() => {});
 const findTile = name => screen.findByRole('button', {name});
 
 async function renderRegister(routes = {}, Screen = RegisterScreen) {
@@ -73,7 +73,7 @@ describe('tiles', () => {
 
   it("keeps the counts while the next minute's counts load", async () => {
     const {apiStub} = await renderRegister();
-    apiStub.stubRoute('GET /availability', replyNever);
+    apiStub.stubRoute('GET /availability', createPendingReply);
 
     await act(() => jest.advanceTimersByTimeAsync(61_000));
 
@@ -85,7 +85,7 @@ describe('tiles', () => {
 
   it('hides the counts of the previous period', async () => {
     const {apiStub} = await renderRegister();
-    apiStub.stubRoute('GET /availability', replyNever);
+    apiStub.stubRoute('GET /availability', createPendingReply);
 
     await pressControl('radio', '2 days');
 

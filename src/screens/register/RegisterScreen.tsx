@@ -7,7 +7,7 @@ import {Screen} from '../../components/Screen';
 import {Column, Row} from '../../components/Stack';
 import {useResponsive} from '../../hooks/useResponsive';
 import {sizes, spacing} from '../../theme/theme';
-import {CART_BAR_CLEARANCE, CartBar} from './components/CartBar';
+import {CART_BAR_INSET, CartBar} from './components/CartBar';
 import {CartView} from './components/CartView';
 import {ClosedLocationState} from './components/ClosedLocationState';
 import {ItemBrowser} from './components/ItemBrowser';
@@ -47,7 +47,7 @@ export function RegisterScreen(): ReactElement {
               MIN_COLUMN_COUNT,
               Math.floor(gridWidth / MIN_COLUMN_WIDTH),
             )}
-            bottomPadding={isWide ? 0 : CART_BAR_CLEARANCE}
+            bottomPadding={isWide ? 0 : CART_BAR_INSET}
           />
           {!isWide && <CartBar data={data} />}
         </Column>

@@ -32,23 +32,23 @@ export function useAvailableUnits(
     {locationId, from: startAt, to: endAt},
     {skip: getPeriodError(rentalPeriod) !== null},
   );
-  const [loaded, setLoaded] = useState<{
+  const [loadedPeriod, setLoadedPeriod] = useState<{
     selection: PeriodSelection;
     startAt: string;
   }>();
   if (
     query.currentData &&
-    (loaded?.selection !== selection || loaded.startAt !== startAt)
+    (loadedPeriod?.selection !== selection || loadedPeriod.startAt !== startAt)
   ) {
-    setLoaded({selection, startAt});
+    setLoadedPeriod({selection, startAt});
   }
 
   if (isOffline || query.error || query.isUninitialized) {
     return {unitsByItem: undefined, isLoading: false, query};
   }
   const isNextMinute =
-    loaded?.selection === selection &&
-    getEpochMs(startAt) - getEpochMs(loaded.startAt) <= MINUTE_MS;
+    loadedPeriod?.selection === selection &&
+    getEpochMs(startAt) - getEpochMs(loadedPeriod.startAt) <= MINUTE_MS;
   const unitsByItem = isNextMinute ? query.data : query.currentData;
   return {unitsByItem, isLoading: !unitsByItem, query};
 }

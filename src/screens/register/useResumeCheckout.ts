@@ -6,7 +6,7 @@ import {useAppStore} from '../../hooks/storeHooks';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useGetOrderQuery} from '../../services/ordersApi';
 
-/** Reopens the Checkout that was open when the app was killed, once the server has said how its order stands. */
+/** Reopens the Checkout that was open when the app was killed, once its order has loaded. */
 export function useResumeCheckout(locationId: string): void {
   const store = useAppStore();
   const navigation = useAppNavigation();

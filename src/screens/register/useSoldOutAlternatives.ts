@@ -19,7 +19,7 @@ interface SoldOutAlternatives {
   onViewableItemsChanged(change: ViewabilityChange): void;
 }
 
-/** Looks up the sold-out tiles on screen in one request, once scrolling settles. */
+/** Looks up the sold-out tiles on screen in one request, once scrolling stops. */
 export function useSoldOutAlternatives(
   {location, rentalPeriod, availability}: RegisterData,
   items: readonly Item[] | undefined,

@@ -91,12 +91,16 @@ describe('tokens', () => {
 
   it('ends the session when a superseded refresh token is reused', async () => {
     const {login} = await createEmptyBusiness(server.apiUrl);
-    const second = await refreshSession(login.refreshToken);
-    const third = await refreshSession(second.body.refreshToken);
+    const secondResponse = await refreshSession(login.refreshToken);
+    const thirdResponse = await refreshSession(
+      secondResponse.body.refreshToken,
+    );
 
     await refreshSession(login.refreshToken);
 
-    expect((await refreshSession(third.body.refreshToken)).status).toBe(401);
+    expect((await refreshSession(thirdResponse.body.refreshToken)).status).toBe(
+      401,
+    );
   });
 
   it('expires a session that is idle for 60 days', async () => {

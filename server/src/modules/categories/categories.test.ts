@@ -11,10 +11,13 @@ beforeEach(async () => {
 });
 
 it('numbers the categories in the requested order', async () => {
-  const water = await store.api.post('/categories', {name: 'Water', sort: 5});
+  const waterCategory = await store.api.post('/categories', {
+    name: 'Water',
+    sort: 5,
+  });
 
   await store.api.put('/categories/order', {
-    categoryIds: [water.id, store.category.id],
+    categoryIds: [waterCategory.id, store.category.id],
   });
 
   expect((await store.api.get('/categories')).data).toMatchObject([

@@ -32,7 +32,7 @@ const sendErasure = (api = store.api) =>
   api.send('POST', `/customers/${customerId}/erase`);
 
 describe("a customer's history", () => {
-  async function createStaffElsewhere() {
+  async function createStaffAtOtherLocation() {
     const location = await store.createLocation({name: 'Lakeside'});
     return createStaff(server, store, {locationIds: [location.id]});
   }
@@ -68,14 +68,14 @@ describe("a customer's history", () => {
 
   it('omits orders where the user does not work', async () => {
     await createReturnedOrder();
-    const {api} = await createStaffElsewhere();
+    const {api} = await createStaffAtOtherLocation();
 
     expect((await api.get(`/customers/${customerId}/orders`)).data).toEqual([]);
   });
 
   it('omits balances where the user does not work', async () => {
     await createReturnedOrder(LATE_PERIOD);
-    const {api} = await createStaffElsewhere();
+    const {api} = await createStaffAtOtherLocation();
 
     expect((await getSummary(api)).balanceDue).toBe(0);
   });

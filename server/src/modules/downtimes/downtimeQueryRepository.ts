@@ -66,7 +66,7 @@ export function selectDowntimePage(
   query: DowntimeListQuery,
   now: Date,
 ): Promise<Page<Downtime>> {
-  const atLocation = buildCondition(
+  const locationCondition = buildCondition(
     'downtimes.locationId',
     '=',
     query.locationId,
@@ -74,13 +74,13 @@ export function selectDowntimePage(
   return query.status === 'open'
     ? selectMatchingPage(
         scope,
-        atLocation.and(buildOpenCondition(now)),
+        locationCondition.and(buildOpenCondition(now)),
         query,
         'startAt',
       )
     : selectMatchingPage(
         scope,
-        atLocation.and('downtimes.endAt', '<=', now),
+        locationCondition.and('downtimes.endAt', '<=', now),
         query,
         'endAt',
       );
@@ -99,7 +99,7 @@ export async function findDowntime(
   return data[0];
 }
 
-export async function countOutOfServiceUnits(
+export async function countDowntimeUnits(
   {database, businessId}: BusinessScope,
   locationId: string,
   now: Date,

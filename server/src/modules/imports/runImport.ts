@@ -79,13 +79,13 @@ export async function runImport(
     );
     return summarizePlan(plan, table);
   }
-  const onlyLocation = locations.length === 1 ? locations[0] : undefined;
+  const soleLocation = locations.length === 1 ? locations[0] : undefined;
   const defaultLocation = locationId
     ? requireFound(
         locations.find(({id}) => id === locationId),
         'Location',
       )
-    : onlyLocation;
+    : soleLocation;
   const plan = await executePlan(
     scope,
     request,

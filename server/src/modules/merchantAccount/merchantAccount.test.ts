@@ -159,8 +159,8 @@ describe('the connection test', () => {
       'Pair a card reader in Settings',
       () => pairReader(fixture.store.api, fixture.store.location, ''),
     ],
-  ])('reports "%s"', async (message, causeFault) => {
-    await causeFault();
+  ])('reports "%s"', async (message, injectFault) => {
+    await injectFault();
 
     expect(await getReaderStatus()).toEqual({
       isReady: false,

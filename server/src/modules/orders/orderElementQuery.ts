@@ -1,4 +1,4 @@
-/** Reads all of an order's array tables in one round trip. Each row travels as JSON, because the tables differ in their columns. */
+/** Reads all of an order's array tables in one round trip. Each row is serialized as JSON, because the tables differ in their columns. */
 import {type Selectable, sql} from 'kysely';
 
 import type {BusinessScope} from '../../context';

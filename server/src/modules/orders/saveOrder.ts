@@ -124,7 +124,7 @@ async function publishChange(
   transaction: BusinessContext,
   {previous, current}: OrderChange,
 ): Promise<void> {
-  // A new counter draft is not listed and reserves nothing, so no other tablet needs to know.
+  // A new counter draft is not listed and reserves nothing, so it publishes no event.
   if (previous || current.channel === 'online') {
     const type = previous ? 'order_changed' : 'online_order_created';
     await insertOrderEvent(transaction, current.locationId, {

@@ -5,7 +5,7 @@ import {connectOrderStream} from '../../../../dev/orderStreamClient';
 import {
   createStockedLocation,
   setUnits,
-  takeOutOfService,
+  createDowntime,
 } from '../../../../test/api/planningFixture';
 import {createStore} from '../../../../test/api/storeFixture';
 import {createStorefront} from '../../../../test/api/storefrontFixture';
@@ -27,7 +27,7 @@ beforeEach(async () => {
   locationId = store.location.id;
 });
 
-const getTomorrow = () => ({
+const buildTomorrowQuery = () => ({
   locationId,
   from: store.getInstant(14),
   to: store.getInstant(38),
@@ -56,15 +56,15 @@ describe("tomorrow's counts", () => {
         qty: 2,
         startHours: 24,
       });
-      await takeOutOfService(store, item);
+      await createDowntime(store, item);
       await setUnits(store, item, units);
 
-      const online = await storefront.api.get(
+      const storefrontAvailability = await storefront.api.get(
         '/storefront/availability',
-        getTomorrow(),
+        buildTomorrowQuery(),
       );
       const cell = await store.api.get('/calendar/cell', {
-        ...getTomorrow(),
+        ...buildTomorrowQuery(),
         itemId: item.id,
       });
       const todayShortages = (await getToday()).shortOrders.data.flatMap(
@@ -75,7 +75,9 @@ describe("tomorrow's counts", () => {
       expect(await store.getAvailableUnits(item, 14, 38)).toBe(availableUnits);
       expect((await getCalendarCounts('days'))[1]).toBe(availableUnits);
       expect(cell.availableUnits).toBe(availableUnits);
-      expect(online.data[0].availableUnits).toBe(availableUnits);
+      expect(storefrontAvailability.data[0].availableUnits).toBe(
+        availableUnits,
+      );
       expect(todayShortages.map(({shortQty}) => shortQty)).toEqual(
         shortQuantities,
       );
@@ -99,12 +101,12 @@ describe('calendar', () => {
   });
 
   it('lists what occupies a cell', async () => {
-    await takeOutOfService(store, item);
+    await createDowntime(store, item);
     await store.createConfirmedOrder(item, {qty: 2, startHours: 24});
     await store.createConfirmedOrder(item, {startHours: 100});
 
     const {entries} = await store.api.get('/calendar/cell', {
-      ...getTomorrow(),
+      ...buildTomorrowQuery(),
       itemId: item.id,
     });
 
@@ -158,7 +160,7 @@ describe('alternatives', () => {
   const getAlternatives = async (api = store.api) =>
     (
       await api.get('/availability/alternatives', {
-        ...getTomorrow(),
+        ...buildTomorrowQuery(),
         itemIds: item.id,
       })
     ).data[0];
@@ -183,7 +185,7 @@ describe('alternatives', () => {
   });
 
   it('has no next start during open-ended downtime', async () => {
-    await takeOutOfService(store, item, {qty: 5});
+    await createDowntime(store, item, {qty: 5});
 
     expect((await getAlternatives()).nextFreeAt).toBeNull();
   });
@@ -203,7 +205,7 @@ describe('a stock change', () => {
   it('advances the sequence that tablets poll', async () => {
     const {sequence} = await store.api.get('/orders/events', {locationId});
 
-    await takeOutOfService(store, item);
+    await createDowntime(store, item);
 
     expect(
       await store.api.get('/orders/events', {
@@ -216,7 +218,7 @@ describe('a stock change', () => {
   it('adds no event without an order to a plain stream', async () => {
     const stream = await connectOrderStream(store.api, {locationId});
 
-    await takeOutOfService(store, item);
+    await createDowntime(store, item);
     const order = await store.createConfirmedOrder(item);
 
     await expect

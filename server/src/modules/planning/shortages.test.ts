@@ -4,7 +4,7 @@ import {beforeEach, describe, expect, it} from 'vitest';
 import {
   createStockedLocation,
   setUnits,
-  takeOutOfService,
+  createDowntime,
 } from '../../../../test/api/planningFixture';
 import {createStore} from '../../../../test/api/storeFixture';
 import {createStorefront} from '../../../../test/api/storefrontFixture';
@@ -46,7 +46,7 @@ describe('causes', () => {
   });
 
   it('names a unit that is out of service', async () => {
-    await takeOutOfService(store, item);
+    await createDowntime(store, item);
 
     expect(await listShortOrders()).toMatchObject([
       {
@@ -91,7 +91,7 @@ describe('causes', () => {
 });
 
 describe('fixes', () => {
-  beforeEach(() => takeOutOfService(store, item));
+  beforeEach(() => createDowntime(store, item));
 
   it('offers the free, priced items of the category, closest price first', async () => {
     await store.createItem({name: 'Cargo bike', priceTiers: {day: 9000}});
@@ -153,7 +153,7 @@ describe('fixes', () => {
   it('keeps one line per item after a second substitution', async () => {
     const replacement = await store.createItem({name: 'E-bike'});
     await sendSubstitution(replacement);
-    await takeOutOfService(store, item);
+    await createDowntime(store, item);
 
     await sendSubstitution(replacement);
 

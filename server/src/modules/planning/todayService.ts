@@ -6,7 +6,7 @@ import {
 } from '@dueback/domain/time/zones';
 
 import type {StaffContext} from '../../context';
-import {countOutOfServiceUnits} from '../downtimes/downtimeQueryRepository';
+import {countDowntimeUnits} from '../downtimes/downtimeQueryRepository';
 import {requireLocation} from '../locations/locationService';
 import {addShortageFlags} from '../orders/orderQueryService';
 import {getSalesReport} from '../reports/salesReportService';
@@ -58,7 +58,7 @@ export async function getToday(
     getPreview('overdue'),
     getPreview('unsettled'),
     listShortOrders(context, {locationId, limit: PREVIEW_ROW_COUNT}),
-    countOutOfServiceUnits(context, locationId, now),
+    countDowntimeUnits(context, locationId, now),
     getSalesReport(context, {
       locationId,
       from: businessDate,

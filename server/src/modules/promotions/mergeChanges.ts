@@ -7,10 +7,10 @@ export function mergeChanges<Resource extends object>(
   stored: Resource,
   changes: Partial<NoInfer<Resource>>,
 ): Resource {
-  const merged = {...stored, ...changes};
-  const inputEntries = Object.entries(merged).filter(
+  const mergedValues = {...stored, ...changes};
+  const inputEntries = Object.entries(mergedValues).filter(
     ([field]) => field in createSchema.shape,
   );
   parseInput(createSchema, Object.fromEntries(inputEntries));
-  return merged;
+  return mergedValues;
 }

@@ -1,4 +1,4 @@
-/** The jobs that talk to a reader. Each is safe to repeat, and to run on two instances at once. */
+/** The jobs that send requests to a reader. Each is safe to repeat, and to run on two instances at once. */
 import {
   isOutcomeFinal,
   OUTCOME_RETENTION_MS,
@@ -73,7 +73,7 @@ async function queryOutcome(
   return hasTimedOut ? {type: 'unknown'} : status;
 }
 
-async function obtainOutcome(
+async function fetchOutcome(
   context: BusinessContext,
   attempt: Attempt,
 ): Promise<ReaderOutcome> {
@@ -110,7 +110,7 @@ export async function settleTender(
     }
     return {retryAfterMs: QUEUE_POLL_INTERVAL_MS};
   }
-  const outcome = await obtainOutcome(context, attempt);
+  const outcome = await fetchOutcome(context, attempt);
   if (isOutcomeFinal(await recordOutcome(context, attempt, outcome))) {
     return;
   }
@@ -138,7 +138,7 @@ export async function deliverAbort(
     return;
   }
   if (!(await attempt.terminal.abortPayment(attempt.request))) {
-    // Staff need not wait for the payment's timeout when the reader is gone.
+    // Staff need not wait for the payment's timeout when the reader is unreachable.
     await recordOutcome(context, attempt, await queryOutcome(context, attempt));
   }
   return {retryAfterMs: ABORT_REPEAT_INTERVAL_MS};

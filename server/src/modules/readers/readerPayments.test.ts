@@ -255,13 +255,13 @@ describe('cancelling a reader payment', () => {
 describe('concurrent payments', () => {
   it('names the order that has a reader shared by two locations', async () => {
     const {store, item} = fixture;
-    const annex = await store.createLocation({
+    const otherLocation = await store.createLocation({
       readerId: store.location.readerId,
     });
     const order = await startPayment();
 
     const {body} = await sendPayment(
-      await store.createDraft(item, {locationId: annex.id}),
+      await store.createDraft(item, {locationId: otherLocation.id}),
     );
 
     expect(body.error).toMatchObject({

@@ -32,7 +32,7 @@ const DELETED_ITEM = {
   categoryName: 'Deleted items',
 };
 
-/** Time before a location's first rental, and time that has not passed yet, would only dilute utilization. */
+/** Excludes future time and the time before a location's first rental, which would understate utilization. */
 function listElapsedIntervals(
   context: BusinessContext,
   {from, to, locations}: ReportFilter,

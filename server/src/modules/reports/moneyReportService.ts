@@ -64,11 +64,12 @@ export async function getDepositReport(
     sumTotalsByLocationAndGroup(context, 'deposit', filter, MOVEMENT_MEASURES),
   ]);
   const rows = filter.locations.map(({id, name}) => {
-    const earlier =
+    const openingTotals =
       earlierTotals.find(row => row.locationId === id) ?? ZERO_MEASURES;
     const {receivedAmount, refundedAmount} =
       totals.find(row => row.locationId === id) ?? ZERO_MEASURES;
-    const openingAmount = earlier.receivedAmount - earlier.refundedAmount;
+    const openingAmount =
+      openingTotals.receivedAmount - openingTotals.refundedAmount;
     return {
       groupKey: id,
       label: name,

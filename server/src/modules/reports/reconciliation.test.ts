@@ -5,7 +5,7 @@ import {buildCheckin} from '../../../../test/api/storeFixture';
 import {createReportStore} from '../../../test/reportFixture';
 import {setUpTestServer} from '../../../test/testServer';
 
-const BOTH_DAYS = {from: '01-31', to: '02-01'};
+const TWO_DAY_RANGE = {from: '01-31', to: '02-01'};
 const server = setUpTestServer();
 
 describe('corrections on the day after three sales', () => {
@@ -65,9 +65,9 @@ describe('corrections on the day after three sales', () => {
   });
 
   it('keep sales plus tax equal to money kept plus balances due', async () => {
-    const [sales] = await store.getSales('channel', BOTH_DAYS);
-    const payments = await store.getRows('/reports/payments', BOTH_DAYS);
-    const [deposits] = await store.getRows('/reports/deposits', BOTH_DAYS);
+    const [sales] = await store.getSales('channel', TWO_DAY_RANGE);
+    const payments = await store.getRows('/reports/payments', TWO_DAY_RANGE);
+    const [deposits] = await store.getRows('/reports/deposits', TWO_DAY_RANGE);
 
     expect({
       salesWithTax: sales.netSales + sales.tax,
@@ -77,7 +77,7 @@ describe('corrections on the day after three sales', () => {
   });
 
   it.each([
-    ['daily', BOTH_DAYS],
+    ['daily', TWO_DAY_RANGE],
     ['monthly', {from: '01-01', to: '12-31'}],
     ['mixed', {from: '01-15', to: '03-15'}],
   ])(
@@ -105,7 +105,9 @@ describe('corrections on the day after three sales', () => {
   );
 
   it('show in the payments by method', async () => {
-    expect(await store.getRows('/reports/payments', BOTH_DAYS)).toMatchObject([
+    expect(
+      await store.getRows('/reports/payments', TWO_DAY_RANGE),
+    ).toMatchObject([
       {label: 'Cash', receivedAmount: 21600, refundedAmount: 8000},
       {label: 'Card machine', receivedAmount: 2200, refundedAmount: 0},
     ]);
@@ -127,7 +129,7 @@ describe('corrections on the day after three sales', () => {
   it('are lines of the commission statement', async () => {
     expect(
       await store.getCsvRecords('/reports/commissions.csv', {
-        ...BOTH_DAYS,
+        ...TWO_DAY_RANGE,
         affiliateId: affiliate.id,
       }),
     ).toMatchObject([
@@ -141,12 +143,12 @@ describe('corrections on the day after three sales', () => {
 
   it('follow a page that ends within the first day', async () => {
     const {nextCursor} = await store.getReport('/reports/ledger', {
-      ...BOTH_DAYS,
+      ...TWO_DAY_RANGE,
       limit: 2,
     });
 
     const rows = await store.getRows('/reports/ledger', {
-      ...BOTH_DAYS,
+      ...TWO_DAY_RANGE,
       cursor: nextCursor,
     });
 

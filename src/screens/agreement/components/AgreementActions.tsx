@@ -10,8 +10,8 @@ import {DocumentButtons} from '../../receipt/components/DocumentButtons';
 /** Renders nothing for an order that was never signed. */
 export function AgreementActions({order}: {order: Order}): ReactElement | null {
   const {formatDateTime} = useFormatters();
-  const signing = findLatestSigning(order);
-  if (!signing) {
+  const signingEntry = findLatestSigning(order);
+  if (!signingEntry) {
     return null;
   }
   return (
@@ -21,7 +21,7 @@ export function AgreementActions({order}: {order: Order}): ReactElement | null {
           Rental agreement
         </Text>
         <Text variant="caption">
-          Signed {formatDateTime(signing.createdAt)}
+          Signed {formatDateTime(signingEntry.createdAt)}
         </Text>
       </Row>
       <Row gap="sm" align="stretch" isWrapping>

@@ -13,7 +13,7 @@ import {CashCountSheet} from './CashCountSheet';
 
 interface CashCountListProps {
   header?: ReactNode;
-  /** Runs along with the list's own pull to refresh. */
+  /** Called on pull to refresh, in addition to the list's own refetch. */
   onRefresh(): unknown;
 }
 

@@ -19,7 +19,7 @@ export function PhotoField({form}: {form: ItemForm}): ReactElement {
   const {field: urlField} = useFormField(form, 'photoUrl');
   const photoUrl: string | null = fileField.value?.uri ?? urlField.value;
 
-  const picking = useAsyncAction(async (source: 'camera' | 'library') => {
+  const pickAction = useAsyncAction(async (source: 'camera' | 'library') => {
     const file = await photoPicker.pickPhoto(source);
     if (file) {
       fileField.onChange(file);
@@ -44,14 +44,14 @@ export function PhotoField({form}: {form: ItemForm}): ReactElement {
           icon="camera-outline"
           variant="tinted"
           size="small"
-          onPress={() => picking.run('camera')}
+          onPress={() => pickAction.run('camera')}
         />
         <Button
           label="Choose photo"
           icon="image-outline"
           variant="tinted"
           size="small"
-          onPress={() => picking.run('library')}
+          onPress={() => pickAction.run('library')}
         />
         {photoUrl !== null && (
           <IconButton

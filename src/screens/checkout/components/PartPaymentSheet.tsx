@@ -13,7 +13,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 
 const partPaymentSchema = createPaymentSchema.pick({amount: true});
 
-const SHARES = [
+const FRACTION_OPTIONS = [
   {label: 'Half', divisor: 2},
   {label: 'A third', divisor: 3},
   {label: 'A quarter', divisor: 4},
@@ -58,7 +58,7 @@ export function PartPaymentSheet({
         onSubmitEditing={form.submit}
       />
       <Row gap="sm" isWrapping>
-        {SHARES.map(({label, divisor}) => {
+        {FRACTION_OPTIONS.map(({label, divisor}) => {
           const share = Math.ceil(amountDue / divisor);
           return (
             <Chip

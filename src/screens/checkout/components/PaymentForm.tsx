@@ -24,7 +24,7 @@ interface PaymentFormProps {
   onHandoverChoice(shouldHandOver: boolean): void;
 }
 
-/** Takes one payment. Give it `order.amountDue` as its key, so that a new amount starts afresh. */
+/** Takes one payment. Pass `order.amountDue` as its key, so that a new amount resets its state. */
 export function PaymentForm({
   order,
   onDeferred,

@@ -12,7 +12,8 @@ import {Column, Row} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useCompletePaymentMutation} from '../../../services/paymentsApi';
-import {getTenderPaymentId, useCancelTender} from '../useCancelTender';
+import {getTenderPaymentId} from '../paymentTenders';
+import {useCancelTender} from '../useCancelTender';
 
 interface StandaloneTenderFormProps {
   order: Order;

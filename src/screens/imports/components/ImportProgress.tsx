@@ -7,7 +7,7 @@ import {useTheme} from '../../../context/ThemeContext';
 import {createStyleHook} from '../../../theme/createStyleHook';
 import {radii, sizes, spacing} from '../../../theme/theme';
 
-/** The share of the bar for the upload. The rest stands for the server's transaction. */
+/** The share of the bar for the upload. The rest represents the server's transaction. */
 const UPLOAD_SHARE_PERCENT = 50;
 
 export function ImportProgress({

@@ -25,7 +25,7 @@ interface OrderChangeResultProps {
   order: Order;
 }
 
-/** Follows a check-in or an edit with the money that must now change hands. */
+/** Follows a check-in or an edit with the amount to collect or refund. */
 export function OrderChangeResult({
   title,
   message,

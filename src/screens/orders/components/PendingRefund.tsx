@@ -5,7 +5,7 @@ import type {ReactElement} from 'react';
 import {StandaloneTenderForm} from '../../checkout/components/StandaloneTenderForm';
 import type {Tender} from '@dueback/domain/orders/types';
 import {describeTenderMethod} from '@dueback/domain/orders/labels';
-import {getTenderPaymentId} from '../../checkout/useCancelTender';
+import {getTenderPaymentId} from '../../checkout/paymentTenders';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCompletePaymentMutation} from '../../../services/paymentsApi';
 import {useConfirm} from '../../../context/ConfirmContext';

@@ -6,7 +6,7 @@ import {Sheet} from '../../../components/Sheet';
 import type {Tender} from '@dueback/domain/orders/types';
 import {canVoidTender} from '@dueback/domain/orders/corrections';
 import {describeTender} from '@dueback/domain/orders/labels';
-import {getTenderPaymentId} from '../../checkout/useCancelTender';
+import {getTenderPaymentId} from '../../checkout/paymentTenders';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useConfirm} from '../../../context/ConfirmContext';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -28,7 +28,7 @@ export function VoidPaymentSheet({
     canVoidTender(order, tender, now, timezone),
   );
 
-  const voiding = useAsyncAction(async (tender: Tender) => {
+  const voidAction = useAsyncAction(async (tender: Tender) => {
     const amountText = formatMoney(tender.amount);
     const instruction =
       tender.processor === 'cash'
@@ -63,8 +63,8 @@ export function VoidPaymentSheet({
           leading={<IconAvatar icon={`${tender.method}-outline`} />}
           value={formatMoney(tender.amount)}
           hasChevron
-          isDisabled={voiding.isRunning}
-          onPress={() => voiding.run(tender)}
+          isDisabled={voidAction.isRunning}
+          onPress={() => voidAction.run(tender)}
         />
       ))}
     </Sheet>

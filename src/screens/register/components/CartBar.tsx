@@ -16,7 +16,7 @@ import {useStartCheckout} from '../useStartCheckout';
 import {CheckoutNotice} from './CheckoutNotice';
 
 /** The height of the bar with a notice. */
-export const CART_BAR_CLEARANCE = 164;
+export const CART_BAR_INSET = 164;
 
 /** Floats above the grid where the cart has no panel. Its own Checkout button saves a walk-in rental a tap. */
 export function CartBar({data}: {data: RegisterData}): ReactElement | null {

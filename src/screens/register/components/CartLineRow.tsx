@@ -22,13 +22,13 @@ function formatDateRange(
   {startAt, endAt}: RentalPeriod,
   formatDate: Formatters['formatDate'],
 ): string {
-  const hasSame = (pattern: string): boolean =>
+  const isSameWhenFormatted = (pattern: string): boolean =>
     formatDate(startAt, pattern) === formatDate(endAt, pattern);
   const endText = formatDate(endAt, 'd MMM');
-  if (hasSame('yyyy-MM-dd')) {
+  if (isSameWhenFormatted('yyyy-MM-dd')) {
     return endText;
   }
-  return `${formatDate(startAt, hasSame('yyyy-MM') ? 'd' : 'd MMM')} – ${endText}`;
+  return `${formatDate(startAt, isSameWhenFormatted('yyyy-MM') ? 'd' : 'd MMM')} – ${endText}`;
 }
 
 export function CartLineRow({

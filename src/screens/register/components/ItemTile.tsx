@@ -27,7 +27,7 @@ const TILE_PADDING = 10;
 const IMAGE_HEIGHT = 66;
 const TALL_IMAGE_HEIGHT = 108;
 const PRESSED_SCALE = 0.96;
-const PRESS_SPRING = {duration: 160};
+const PRESS_SPRING_CONFIG = {duration: 160};
 
 interface ItemTileProps {
   item: Item;
@@ -81,8 +81,10 @@ function ItemTileView({
         aria-label={`Add ${item.name}, ${priceText}, ${describeAvailability(remainingUnits)}${cartText}`}
         disabled={isBlocked}
         onPress={() => onAdd(item)}
-        onPressIn={() => scale.set(withSpring(PRESSED_SCALE, PRESS_SPRING))}
-        onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
+        onPressIn={() =>
+          scale.set(withSpring(PRESSED_SCALE, PRESS_SPRING_CONFIG))
+        }
+        onPressOut={() => scale.set(withSpring(1, PRESS_SPRING_CONFIG))}
         style={[styles.tile, cartQty > 0 && styles.selected]}>
         <ItemImage
           photoUrl={item.photoUrl}

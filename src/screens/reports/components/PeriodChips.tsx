@@ -67,7 +67,7 @@ function DateRangeSheet({
 interface PeriodChipsProps {
   value: Period;
   today: string;
-  /** The dates that `value` stands for today. */
+  /** The dates that `value` resolves to today. */
   range: DateRange;
   onChange(value: Period): void;
 }

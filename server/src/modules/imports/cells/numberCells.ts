@@ -12,7 +12,7 @@ import {parseToken, SCIENTIFIC_NOTATION} from './textCells';
 
 const SPREADSHEET_PRECISION = 15;
 /** A binary fraction's error, as in 19.990000000000002. */
-const FLOATING_POINT_NOISE = /^\d+\.\d{10,}$/;
+const FLOATING_POINT_ERROR = /^\d+\.\d{10,}$/;
 
 /** What a file's numbers have in common. */
 export interface NumberNotation {
@@ -27,7 +27,7 @@ export function splitNumberCell(
   cell: Cell,
 ): ReturnType<typeof splitCurrencySign> {
   const {numberText, sign} = splitCurrencySign(parseToken(cell));
-  if (FLOATING_POINT_NOISE.test(numberText)) {
+  if (FLOATING_POINT_ERROR.test(numberText)) {
     return {
       numberText: Number(numberText).toPrecision(SPREADSHEET_PRECISION),
       sign,

@@ -33,7 +33,7 @@ function listCurrencySigns(currency: string): string[] {
   ];
 }
 
-/** Returns the decimal separator that `numberText` proves, if any. */
+/** Returns the decimal separator of `numberText`, if it is unambiguous. */
 function inferDecimalSeparator(numberText: string): string | undefined {
   const parts = splitDecimalNumber(numberText);
   const lastSeparator = /[.,](?=\d+$)/.exec(numberText)?.[0];

@@ -20,7 +20,7 @@ export function collapseWhitespace(text: string): string {
   return text.replaceAll('\u200b', '').replace(/\s+/g, ' ').trim();
 }
 
-/** Whether `cell` is a way of writing "no value". */
+/** Whether `cell` is a placeholder for an empty value. */
 export function isPlaceholder(cell: Cell): boolean {
   return PLACEHOLDER.test(String(cell));
 }
@@ -74,7 +74,7 @@ export function parseBoolean(cell: Cell): boolean {
   return TRUE_TEXT.test(text);
 }
 
-/** Names with the same key are the same name to a reader. */
+/** Returns `name` normalized for comparison. */
 export function getNameKey(name: string): string {
   return collapseWhitespace(foldText(name))
     .replace(/[‘’]/g, "'")

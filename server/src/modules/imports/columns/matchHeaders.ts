@@ -50,7 +50,7 @@ export function createHeaderMatcher(
 ): HeaderMatcher {
   const {fallback, layouts} = HEADER_NAMES[resource];
   const targetByValue = new Map(targets.map(target => [target.value, target]));
-  // Reversed, so that a plain field wins over a location's field of the same name.
+  // Reversed, so that a plain field takes precedence over a location's field of the same name.
   const valueByName = new Map(
     targets
       .toReversed()

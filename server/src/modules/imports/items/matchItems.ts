@@ -23,7 +23,7 @@ export interface StoredCatalogue {
   getKey(text: string): string;
 }
 
-/** The hash keeps a generated SKU apart from any that the owner assigns later. */
+/** The hash keeps a generated SKU from colliding with any that the owner assigns later. */
 function generateSku(name: string, usedSkus: Set<string>): string {
   const prefix =
     foldText(name)
