@@ -21,7 +21,7 @@ const MIN_AVAILABLE_UNITS = 3;
 
 export interface RentalContext extends SeedContext {
   /** The user who performs every step of the rental. */
-  cashier: StaffContext;
+  staffContext: StaffContext;
   locationId: string;
   plan: RentalPlan;
 }
@@ -81,12 +81,12 @@ async function buildCart(rental: RentalContext): Promise<Cart> {
 }
 
 async function bookAtCounter(
-  {cashier, customers, plan, random}: RentalContext,
+  {staffContext, customers, plan, random}: RentalContext,
   cart: Cart,
 ): Promise<Order> {
   const isAnonymousWalkIn =
     plan.bookedAt === plan.startAt && random.pickBoolean(25);
-  const draft = await createOrder(cashier, {
+  const draft = await createOrder(staffContext, {
     ...cart,
     manualDiscount: plan.manualDiscount,
     notes: plan.notes,
@@ -94,11 +94,11 @@ async function bookAtCounter(
   });
   const deferPayment = plan.bookingType === 'pay_at_pickup';
   if (deferPayment || draft.amountDue === 0) {
-    return changeOrder(cashier, draft.id, (order, context) =>
+    return changeOrder(staffContext, draft.id, (order, context) =>
       confirmOrder(order, {deferPayment}, context),
     );
   }
-  return collectAmountDue(random, cashier, draft);
+  return collectAmountDue(random, staffContext, draft);
 }
 
 async function bookOnline(rental: RentalContext, cart: Cart): Promise<Order> {

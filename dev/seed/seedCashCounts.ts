@@ -24,13 +24,13 @@ async function closeDrawer(
   locationId: string,
 ): Promise<void> {
   const {random} = seed;
-  const staffUser = random.pickElement(listLocationStaff(seed, locationId));
+  const staffContext = random.pickElement(listLocationStaff(seed, locationId));
   const {expectedAmount, lastCount} = await getCashDrawer(
-    staffUser,
+    staffContext,
     locationId,
   );
   if (expectedAmount < FLOAT_AMOUNT) {
-    await createCashMovement(staffUser, {
+    await createCashMovement(staffContext, {
       locationId,
       type: 'paid_in',
       amount: FLOAT_AMOUNT - expectedAmount,
@@ -41,7 +41,7 @@ async function closeDrawer(
     ? random.pickElement(COUNT_DIFFERENCES)
     : 0;
   const countedAmount = Math.max(expectedAmount, FLOAT_AMOUNT) + difference;
-  await createCashCount(staffUser, {
+  await createCashCount(staffContext, {
     locationId,
     previousCountId: lastCount?.id ?? null,
     countedAmount,

@@ -24,14 +24,14 @@ const REFUNDED_FRACTION = 0.25;
 
 /** Applies `applyRule`, then completes the refunds that it started. */
 async function changeRental(
-  {cashier, random}: RentalContext,
+  {staffContext, random}: RentalContext,
   orderId: string,
   applyRule: OrderRule<StaffContext>,
 ): Promise<Order> {
   return completePendingPayments(
     random,
-    cashier,
-    await changeOrder(cashier, orderId, applyRule),
+    staffContext,
+    await changeOrder(staffContext, orderId, applyRule),
   );
 }
 
@@ -51,7 +51,7 @@ async function checkInRental(
   {id, lines, total}: Order,
   condition: ReturnCondition,
 ): Promise<void> {
-  const {cashier, plan, random} = rental;
+  const {staffContext, plan, random} = rental;
   const input = {
     lines: lines.map((line, index) => ({
       orderLineId: line.id,
@@ -65,7 +65,7 @@ async function checkInRental(
     checkInOrder(order, input, context),
   );
   if (!plan.isBalanceUnpaid) {
-    await collectAmountDue(random, cashier, returnedOrder);
+    await collectAmountDue(random, staffContext, returnedOrder);
   }
   if (plan.refundReason) {
     const refund = {
@@ -87,10 +87,10 @@ async function handOverRental(
   order: Order,
   condition: ReturnCondition,
 ): Promise<void> {
-  const {cashier, clock, plan, random} = rental;
-  await collectAmountDue(random, cashier, order);
+  const {staffContext, clock, plan, random} = rental;
+  await collectAmountDue(random, staffContext, order);
   try {
-    await changeOrder(cashier, order.id, handOverOrder);
+    await changeOrder(staffContext, order.id, handOverOrder);
     clock.scheduleTask(plan.returnedAt, () =>
       checkInRental(rental, order, condition),
     );
@@ -111,12 +111,12 @@ export function scheduleRental(
 ): void {
   const {clock, random} = seed;
   const {bookedAt, outcome} = plan;
-  const cashier = random.pickElement(
+  const staffContext = random.pickElement(
     listLocationStaff(seed, location.id).filter(
       ({user}) => !plan.manualDiscount || canGiveDiscount(user),
     ),
   );
-  const rental = {...seed, cashier, locationId: location.id, plan};
+  const rental = {...seed, staffContext, locationId: location.id, plan};
   clock.scheduleTask(bookedAt, async () => {
     const order = await bookRental(rental);
     if (outcome === 'cancelled') {

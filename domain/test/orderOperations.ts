@@ -74,7 +74,7 @@ const OPERATIONS = {
     startPayment('cash', order, choice, context),
   startCardPayment: (order, choice, context) =>
     startPayment('card', order, choice, context),
-  payCard(order, choice, context) {
+  payByCard(order, choice, context) {
     const pendingOrder = startPayment('card', order, choice, context);
     return approveTender(
       pendingOrder,
@@ -198,7 +198,7 @@ const OPERATIONS = {
 export const OPERATION_NAMES = Object.keys(OPERATIONS);
 
 // Random steps alone would rarely reach a paid or a checked-out order.
-const OPENING_STEPS = ['payCard', 'handOverOrder'].map(name => ({
+const OPENING_STEPS = ['payByCard', 'handOverOrder'].map(name => ({
   name,
   percent: 100,
   index: 0,

@@ -20,6 +20,13 @@ const NEW_ORDER_EVENT = {
 const advanceTime = durationMs =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
 
+const emitAppState = state =>
+  act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener(state),
+    ),
+  );
+
 function OrderCountsSubscriber() {
   useGetOrderCountsQuery({locationId: 'location-1'});
   return null;
@@ -191,11 +198,7 @@ describe('the connection', () => {
     AppState.addEventListener.mockClear();
     const {connections} = await renderSync();
 
-    await act(async () =>
-      AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-        listener('active'),
-      ),
-    );
+    await emitAppState('active');
     await advanceTime(600);
 
     expect(connections).toMatchObject([{isAborted: true}, {isAborted: false}]);

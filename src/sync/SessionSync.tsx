@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@dueback/domain/time/constants';
 import {type ReactElement, useEffect} from 'react';
 
 import {
@@ -11,7 +12,10 @@ import {useListLocationsQuery} from '../services/locationsApi';
 import {OrderSync} from './OrderSync';
 
 /** A counter tablet stays in the foreground all day, while an Admin changes roles and locations elsewhere. */
-const POLLING_OPTIONS = {pollingInterval: 60_000, skipPollingIfUnfocused: true};
+const POLLING_OPTIONS = {
+  pollingInterval: MINUTE_MS,
+  skipPollingIfUnfocused: true,
+};
 
 /** Copies the server's profile and locations into the persisted session. Mounted while signed in; renders nothing. */
 export function SessionSync(): ReactElement | null {

@@ -31,7 +31,7 @@ test('an exported report has the figures on the screen', async ({
   );
 });
 
-test('sorting by revenue brings an unrented item to the top', async ({
+test('sorting by revenue lists an unrented item first', async ({
   page,
   store,
 }) => {

@@ -155,6 +155,6 @@ export interface Today {
   overdue: OrderListPreview;
   unsettled: OrderListPreview;
   shortOrders: ListPreview<ShortOrder>;
-  outOfServiceUnits: number;
+  downtimeUnits: number;
   sales: {orderCount: number; netSales: number; tax: number};
 }

@@ -38,7 +38,7 @@ export function getOrderTab(
   return isOverdue(order, now) ? 'overdue' : TAB_BY_STATUS[order.status];
 }
 
-/** Whether money is owed in either direction, or a tender is pending or has an unknown outcome. */
+/** Whether money is owed in either direction, a payment is pending, or an outcome is unknown. */
 export function isUnsettled(
   order: OrderRecord,
   balance: OrderBalance,

@@ -33,7 +33,7 @@ interface AlertStripProps {
 }
 
 export function AlertStrip({
-  today: {shortOrders, overdue, unsettled, outOfServiceUnits},
+  today: {shortOrders, overdue, unsettled, downtimeUnits},
   onShowShortages,
 }: AlertStripProps): ReactElement {
   const navigation = useAppNavigation();
@@ -64,8 +64,8 @@ export function AlertStrip({
         navigation.showDrawerScreen('Orders', {statusFilter: 'unsettled'}),
     },
     {
-      isRaised: outOfServiceUnits > 0,
-      label: `${outOfServiceUnits} out of service`,
+      isRaised: downtimeUnits > 0,
+      label: `${downtimeUnits} out of service`,
       icon: 'build',
       tone: 'warning',
       onPress: () => navigation.navigate('Downtime'),

@@ -43,48 +43,63 @@ async function getCalendarCounts(view) {
   return data[0].availableUnits;
 }
 
-describe("tomorrow's counts", () => {
-  it.each([
-    {units: 5, availableUnits: 2, shortQuantities: []},
-    {units: 3, availableUnits: 0, shortQuantities: []},
-    {units: 2, availableUnits: 0, shortQuantities: [1]},
-  ])(
-    'agree on every route with $units units',
-    async ({units, availableUnits, shortQuantities}) => {
-      const storefront = await createStorefront(store, item);
-      const order = await store.createConfirmedOrder(item, {
-        qty: 2,
-        startHours: 24,
-      });
+describe.each([
+  {units: 5, availableUnits: 2, shortQuantities: []},
+  {units: 3, availableUnits: 0, shortQuantities: []},
+  {units: 2, availableUnits: 0, shortQuantities: [1]},
+])(
+  "tomorrow's count with $units units",
+  ({units, availableUnits, shortQuantities}) => {
+    let order;
+
+    beforeEach(async () => {
+      order = await store.createConfirmedOrder(item, {qty: 2, startHours: 24});
       await createDowntime(store, item);
       await setUnits(store, item, units);
+    });
 
-      const storefrontAvailability = await storefront.api.get(
-        '/storefront/availability',
-        buildTomorrowQuery(),
-      );
+    it('appears in the availability', async () => {
+      expect(await store.getAvailableUnits(item, 14, 38)).toBe(availableUnits);
+    });
+
+    it('appears in the calendar', async () => {
+      expect((await getCalendarCounts('days'))[1]).toBe(availableUnits);
+    });
+
+    it('appears in the calendar cell', async () => {
       const cell = await store.api.get('/calendar/cell', {
         ...buildTomorrowQuery(),
         itemId: item.id,
       });
-      const todayShortages = (await getToday()).shortOrders.data.flatMap(
-        ({shortages}) => shortages,
+
+      expect(cell.availableUnits).toBe(availableUnits);
+    });
+
+    it("appears in the storefront's availability", async () => {
+      const storefront = await createStorefront(store, item);
+
+      const {data} = await storefront.api.get(
+        '/storefront/availability',
+        buildTomorrowQuery(),
       );
+
+      expect(data[0].availableUnits).toBe(availableUnits);
+    });
+
+    it("determines Today's shortages", async () => {
+      const {shortOrders} = await getToday();
+
+      const shortages = shortOrders.data.flatMap(row => row.shortages);
+      expect(shortages.map(({shortQty}) => shortQty)).toEqual(shortQuantities);
+    });
+
+    it("determines the order's shortages", async () => {
       const {shortages} = await store.getOrder(order);
 
-      expect(await store.getAvailableUnits(item, 14, 38)).toBe(availableUnits);
-      expect((await getCalendarCounts('days'))[1]).toBe(availableUnits);
-      expect(cell.availableUnits).toBe(availableUnits);
-      expect(storefrontAvailability.data[0].availableUnits).toBe(
-        availableUnits,
-      );
-      expect(todayShortages.map(({shortQty}) => shortQty)).toEqual(
-        shortQuantities,
-      );
       expect(shortages.map(({shortQty}) => shortQty)).toEqual(shortQuantities);
-    },
-  );
-});
+    });
+  },
+);
 
 describe('calendar', () => {
   it('counts hours from now, with the buffer on both sides of a booking', async () => {

@@ -50,7 +50,7 @@ export async function getToday(
     overdue,
     unsettled,
     shortOrders,
-    outOfServiceUnits,
+    downtimeUnits,
     report,
   ] = await Promise.all([
     getPreview('pickups'),
@@ -74,7 +74,7 @@ export async function getToday(
     overdue,
     unsettled,
     shortOrders,
-    outOfServiceUnits,
+    downtimeUnits,
     sales: {orderCount, netSales, tax},
   };
 }
