@@ -118,7 +118,7 @@ test('a Calendar cell starts a rental on its day', async ({page, store}) => {
   await expect(page.getByText(`${dayLabel}, 9:00 AM`).first()).toBeVisible();
 });
 
-test('a tile that another tablet takes out of service says where the item is free', async ({
+test('a tile shows where its item is available after another tablet adds downtime', async ({
   page,
   store,
 }) => {

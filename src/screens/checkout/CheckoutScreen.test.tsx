@@ -186,7 +186,7 @@ it('confirms a zero total without a payment', async () => {
   expect(apiStub.getRequests('POST /orders/order-1/confirm')).toHaveLength(1);
 });
 
-it('offers to remove a coupon that ran out before the payment', async () => {
+it('offers to remove a coupon that became invalid before the payment', async () => {
   const {apiStub} = await renderCheckout(DRAFT, {
     routes: {
       'POST /payments': new ApiError(

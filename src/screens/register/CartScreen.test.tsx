@@ -129,7 +129,7 @@ describe('a blocked Checkout', () => {
     expect(getCheckoutButton()).toBeDisabled();
   });
 
-  it('says that it needs a connection', async () => {
+  it('reports that it needs a connection', async () => {
     const {deviceServices} = await renderCart();
 
     await act(async () => deviceServices.networkMonitor.setConnected(false));

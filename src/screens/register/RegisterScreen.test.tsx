@@ -264,7 +264,7 @@ it('sorts the numbers in item names by value', async () => {
   expect(screen.getAllByText(/^Boots/)[0]).toHaveTextContent('Boots 9');
 });
 
-it('says at once that an inactive location takes no orders', async () => {
+it('reports immediately that an inactive location takes no orders', async () => {
   await renderScreen(RegisterScreen, {
     routes: REGISTER_ROUTES,
     locations: [{...HARBOR_LOCATION, active: false, hasOpenOrders: true}],

@@ -201,7 +201,7 @@ describe('a disconnect during a payment', () => {
 });
 
 describe('cancelling a reader payment', () => {
-  it('charges nothing when the abort wins', async () => {
+  it('charges nothing when the abort precedes the approval', async () => {
     const order = await startPayment();
 
     await fixture.cancelLastPayment(order);
@@ -209,7 +209,7 @@ describe('cancelling a reader payment', () => {
     expect(await getNetAmounts(order)).toEqual({recorded: 0, captured: 0});
   });
 
-  it('keeps the payment when the approval wins', async () => {
+  it('keeps the payment when the approval precedes the abort', async () => {
     const order = await startPayment({isAbortIgnored: true});
     await fixture.cancelLastPayment(order);
     await expect

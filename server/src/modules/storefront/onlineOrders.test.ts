@@ -170,7 +170,7 @@ it('records 20 concurrent copies of a payment once', async () => {
   ]);
 });
 
-it('warns of a coupon that ran out before the payment arrived', async () => {
+it('warns of a coupon that became invalid before the payment arrived', async () => {
   await store.api.post('/coupons', {
     code: 'ONCE',
     type: 'fixed',
