@@ -2,7 +2,7 @@ import {shallowEqual} from 'react-redux';
 
 /**
  * Returns the fields of `values` that differ from `initialValues`, so that a
- * save leaves alone what someone else changed while the form was open.
+ * save does not overwrite fields that another user changed.
  */
 export function pickChangedFields<Values extends object>(
   values: Values,

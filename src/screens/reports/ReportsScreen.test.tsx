@@ -17,7 +17,7 @@ const SALES = {
   tax: 400,
   commission: 200,
 };
-const DAYS = [
+const DAILY_SALES_ROWS = [
   {...SALES, groupKey: '2027-06-11', label: '2027-06-11', netSales: 123450},
   {...SALES, groupKey: '2027-06-12', label: '2027-06-12'},
 ];
@@ -27,7 +27,7 @@ const renderReports = (routes = {}, options = {}) =>
   renderScreen(ReportsScreen, {
     routes: {
       'GET /locations': createPage([HARBOR_LOCATION, LAKESIDE_LOCATION]),
-      'GET /reports': {data: DAYS},
+      'GET /reports': {data: DAILY_SALES_ROWS},
       ...routes,
     },
     ...options,
@@ -167,7 +167,7 @@ it('opens the commission statement of an affiliate', async () => {
   await renderReports({
     'GET /reports': ({params}) => ({
       data: {
-        day: DAYS,
+        day: DAILY_SALES_ROWS,
         affiliate: [
           {
             ...SALES,
@@ -209,7 +209,7 @@ it('loads the report again after a failure', async () => {
   const {apiStub} = await renderReports({
     'GET /reports': new ApiError('not_found', 'Location not found.'),
   });
-  apiStub.stubRoute('GET /reports', {data: DAYS});
+  apiStub.stubRoute('GET /reports', {data: DAILY_SALES_ROWS});
 
   await pressButton('Try again');
 

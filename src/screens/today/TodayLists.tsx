@@ -76,7 +76,7 @@ export function TodayLists({
   const locationId = useActiveLocation().id;
   const {businessDate, shortOrders} = today;
 
-  const shortages = (
+  const shortageSection = (
     <TodaySection
       title="Shortages"
       tone="error"
@@ -91,7 +91,7 @@ export function TodayLists({
       ))}
     </TodaySection>
   );
-  const overdue = (
+  const overdueSection = (
     <OrderSection
       title="Overdue"
       tone="error"
@@ -99,7 +99,7 @@ export function TodayLists({
       statusFilter="overdue"
     />
   );
-  const pickups = (
+  const handoverSection = (
     <OrderSection
       title="Pickups"
       tone="accent"
@@ -108,7 +108,7 @@ export function TodayLists({
       statusFilter="upcoming"
     />
   );
-  const returns = (
+  const returnSection = (
     <OrderSection
       title="Returns"
       tone="accent"
@@ -117,7 +117,7 @@ export function TodayLists({
       statusFilter="out"
     />
   );
-  const unsettled = (
+  const unsettledSection = (
     <OrderSection
       title="Money owed"
       tone="warning"
@@ -134,11 +134,11 @@ export function TodayLists({
   if (isPhone) {
     return (
       <>
-        {shortages}
-        {overdue}
-        {pickups}
-        {returns}
-        {unsettled}
+        {shortageSection}
+        {overdueSection}
+        {handoverSection}
+        {returnSection}
+        {unsettledSection}
         {chart}
       </>
     );
@@ -147,13 +147,13 @@ export function TodayLists({
     <>
       <Row align="flex-start">
         <Column flex={1}>
-          {shortages}
-          {pickups}
-          {unsettled}
+          {shortageSection}
+          {handoverSection}
+          {unsettledSection}
         </Column>
         <Column flex={1}>
-          {overdue}
-          {returns}
+          {overdueSection}
+          {returnSection}
         </Column>
       </Row>
       {chart}
