@@ -20,7 +20,7 @@ export interface ToastMessage {
   text: string;
 }
 
-/** Lets touches through, so that it never delays the next action. */
+/** Does not intercept touches, so that it never delays the next action. */
 export function Toast({
   message: {tone, text},
 }: {

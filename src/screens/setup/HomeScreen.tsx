@@ -21,7 +21,7 @@ import {SetupScreen} from './SetupScreen';
 import {listSetupSteps, type SetupStepId} from './setupSteps';
 import {SetupStrip} from './SetupStrip';
 
-/** The step sheets are mounted here, so that they stay open when the checklist gives way to the Register. */
+/** The step sheets are mounted here, so that they stay open when the Register replaces the checklist. */
 function AdminHome(): ReactElement {
   const location = useOptionalActiveLocation();
   const hasLocation = location !== null;

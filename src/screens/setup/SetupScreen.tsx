@@ -27,7 +27,7 @@ export function SetupScreen({
   const navigation = useNavigation();
   const nextStep = findNextSetupStep(steps);
 
-  // The checklist shares its route with the Register, which needs the default title back.
+  // The checklist shares its route with the Register, so the default title must be restored.
   useLayoutEffect(() => {
     navigation.setOptions({title: 'Setup'});
     return () => navigation.setOptions({title: undefined});

@@ -53,7 +53,7 @@ function renderToday(lists, user = STAFF_USER) {
         overdue: createPreview(),
         unsettled: createPreview(),
         shortOrders: createPreview(),
-        outOfServiceUnits: 0,
+        downtimeUnits: 0,
         sales: {orderCount: 0, netSales: 0, tax: 0},
         ...lists,
       },
