@@ -1,4 +1,4 @@
-/** What the clients were told, and when. The checks compare it with the final state. */
+/** The responses that clients received, with their times. The checks compare them with the final state. */
 import type {Order} from '@dueback/domain/api/orders';
 import type {Downtime, Transfer} from '@dueback/domain/api/stockChanges';
 

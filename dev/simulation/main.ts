@@ -7,7 +7,7 @@ import {z} from 'zod';
 import {formatResult} from './formatResult';
 import {runSimulation} from './runSimulation';
 
-const PROGRESS_INTERVAL = 1000;
+const OPERATIONS_PER_PROGRESS_LINE = 1000;
 /** Keeps a run below the 30 simulated days after which the server prunes unpaid drafts. */
 const MAX_OPERATION_COUNT = 500_000;
 const MAX_WORKLOAD_MINUTES = 10_000;
@@ -55,7 +55,7 @@ function formatProgress(operationCount: number): string {
 async function main(): Promise<void> {
   const {seed, operations, 'max-minutes': maxMinutes} = parseArguments();
   const maxDurationMs = maxMinutes * MINUTE_MS;
-  let nextProgressCount = PROGRESS_INTERVAL;
+  let nextProgressCount = OPERATIONS_PER_PROGRESS_LINE;
   const result = await runSimulation({
     seed,
     operationCount: operations,
@@ -64,7 +64,7 @@ async function main(): Promise<void> {
     onProgress(operationCount) {
       if (operationCount >= nextProgressCount) {
         console.log(formatProgress(nextProgressCount));
-        nextProgressCount += PROGRESS_INTERVAL;
+        nextProgressCount += OPERATIONS_PER_PROGRESS_LINE;
       }
     },
   });

@@ -39,8 +39,8 @@ describe('600 operations under faults', () => {
   it.each([
     'duplicate_request',
     'dropped_reply',
-    'database_commit_cut',
-    'database_connections_cut',
+    'database_commit_interruption',
+    'database_disconnect',
     'server_kill',
   ])('include the fault %s', faultName => {
     expect(result.faultCounts[faultName]).toBeGreaterThan(0);

@@ -34,14 +34,14 @@ export async function readFinalState(
   const orders: Order[] = [];
   while (rows.length > 0) {
     // An order that no reply has shown gets no observation, which marks it as unacknowledged.
-    const reads = rows
+    const orderRequests = rows
       .splice(0, READ_BATCH_SIZE)
       .map(({id}) =>
         history.observationsByOrder.has(id)
           ? readOrder(tablet, id)
           : client.read<Order>(`/orders/${id}`),
       );
-    orders.push(...(await Promise.all(reads)));
+    orders.push(...(await Promise.all(orderRequests)));
   }
   return {database, terminal, clock, business, history, client, orders};
 }

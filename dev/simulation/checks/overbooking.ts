@@ -3,7 +3,7 @@ import {MINUTE_MS} from '@dueback/domain/time/constants';
 import type {CommitWindow} from '../history';
 import {
   countPresentUnits,
-  createSpareUnitCounter,
+  createUnreservedUnitCounter,
   isBefore,
   listPossibleStates,
   type RentalState,
@@ -128,9 +128,12 @@ export function checkReservedUnits(timeline: StockTimeline): string[] {
   return claims
     .filter(claim => claim.instants.length > 0)
     .flatMap(({description, window, instants, removedUnits}) => {
-      const countSpareUnits = createSpareUnitCounter(timeline, window);
+      const countUnreservedUnits = createUnreservedUnitCounter(
+        timeline,
+        window,
+      );
       const missingUnits =
-        removedUnits - Math.min(...instants.map(countSpareUnits));
+        removedUnits - Math.min(...instants.map(countUnreservedUnits));
       return missingUnits > 0
         ? `${timeline.label}: ${description} overbooked it by ${missingUnits}`
         : [];

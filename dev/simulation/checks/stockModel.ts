@@ -1,6 +1,6 @@
 /**
  * An independent model of availability. Clients know only a window for each
- * commit, so every function returns an upper bound on the spare units: a
+ * commit, so every function returns an upper bound on the unreserved units: a
  * negative result is a shortage in every possible order of the commits.
  */
 import {sumBy} from '@dueback/domain/collections';
@@ -102,7 +102,7 @@ function calculateReleaseMs(
 }
 
 /** Returns a function from an instant after `window` to the units that are unreserved at that instant. */
-export function createSpareUnitCounter(
+export function createUnreservedUnitCounter(
   timeline: StockTimeline,
   window: CommitWindow,
 ): (instantMs: number) => number {

@@ -50,13 +50,13 @@ function compareOccurrences(
   storedNames: readonly string[],
   acknowledgedNames: readonly string[],
 ): string[] {
-  const stored = countOccurrences(storedNames);
-  const acknowledged = countOccurrences(acknowledgedNames);
-  return Object.keys({...stored, ...acknowledged}).flatMap(name =>
+  const storedCounts = countOccurrences(storedNames);
+  const acknowledgedCounts = countOccurrences(acknowledgedNames);
+  return Object.keys({...storedCounts, ...acknowledgedCounts}).flatMap(name =>
     compareValues(
       `${subject}, count of "${name}"`,
-      stored[name] ?? 0,
-      acknowledged[name] ?? 0,
+      storedCounts[name] ?? 0,
+      acknowledgedCounts[name] ?? 0,
     ),
   );
 }

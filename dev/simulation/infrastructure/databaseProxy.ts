@@ -7,9 +7,9 @@ const COMMIT_STATEMENT = Buffer.from('commit');
 export interface DatabaseProxy {
   /** `databaseUrl` with the proxy's address. */
   url: string;
-  cutConnections(): void;
+  closeConnections(): void;
   /** Delivers the next COMMIT, and closes its connection before the reply. */
-  cutNextCommit(onCut: () => void): void;
+  interruptNextCommit(onInterrupt: () => void): void;
   stop(): Promise<void>;
 }
 
@@ -19,7 +19,7 @@ export async function startDatabaseProxy(
 ): Promise<DatabaseProxy> {
   const {hostname, port} = new URL(databaseUrl);
   const clientSockets = new Set<Socket>();
-  const commitCutCallbacks: (() => void)[] = [];
+  const interruptCallbacks: (() => void)[] = [];
 
   const proxy = createServer({noDelay: true}, client => {
     const upstream = connect({
@@ -31,11 +31,11 @@ export async function startDatabaseProxy(
     client.on('data', packet => {
       upstream.write(packet);
       if (
-        commitCutCallbacks.length > 0 &&
+        interruptCallbacks.length > 0 &&
         packet.subarray(-COMMIT_STATEMENT.length).equals(COMMIT_STATEMENT)
       ) {
         client.destroy();
-        commitCutCallbacks.shift()?.();
+        interruptCallbacks.shift()?.();
       }
     });
     upstream.on('data', packet => client.write(packet));
@@ -51,16 +51,16 @@ export async function startDatabaseProxy(
 
   const url = new URL(databaseUrl);
   url.host = `127.0.0.1:${(proxy.address() as AddressInfo).port}`;
-  const cutConnections = (): void =>
+  const closeConnections = (): void =>
     clientSockets.forEach(socket => socket.destroy());
   return {
     url: url.href,
-    cutConnections,
-    cutNextCommit: onCut => commitCutCallbacks.push(onCut),
+    closeConnections,
+    interruptNextCommit: onInterrupt => interruptCallbacks.push(onInterrupt),
     async stop() {
-      const closing = once(proxy.close(), 'close');
-      cutConnections();
-      await closing;
+      const closePromise = once(proxy.close(), 'close');
+      closeConnections();
+      await closePromise;
     },
   };
 }

@@ -9,7 +9,7 @@ import {findPendingStorefrontRefund} from './refunds';
 const POLL_INTERVAL_MS = 100;
 const DRAIN_TIMEOUT_MS = 3 * MINUTE_MS;
 
-/** Does what is left to staff: repeats failed refunds, and marks the storefront's refunds as done. */
+/** Performs the remaining staff actions: retries failed refunds, and marks the storefront's refunds as done. */
 async function settleRefunds(tablet: Actor, orderId: string): Promise<void> {
   const order = await readOrder(tablet, orderId);
   const payment = findPendingStorefrontRefund(order);

@@ -5,7 +5,7 @@ import type {System} from '../infrastructure/system';
 
 export const OPERATIONS_PER_ROUND = 100;
 const ROUNDS_PER_SERVER_KILL = 10;
-const ROUNDS_PER_CONNECTION_CUT = 2;
+const ROUNDS_PER_DISCONNECT = 2;
 /** Later in a round, too few requests are in flight for a fault to interrupt. */
 const MAX_OPERATION_OFFSET = 70;
 
@@ -21,14 +21,14 @@ export function scheduleFaults(
   random: Random,
   roundIndex: number,
 ): ScheduledFault[] {
-  function cutCommit(): void {
-    proxy.cutNextCommit(() =>
-      incrementCounter(faultCounts, 'database_commit_cut'),
+  function interruptCommit(): void {
+    proxy.interruptNextCommit(() =>
+      incrementCounter(faultCounts, 'database_commit_interruption'),
     );
   }
-  function cutConnections(): void {
-    incrementCounter(faultCounts, 'database_connections_cut');
-    proxy.cutConnections();
+  function closeConnections(): void {
+    incrementCounter(faultCounts, 'database_disconnect');
+    proxy.closeConnections();
   }
   function killServer(): Promise<void> {
     incrementCounter(faultCounts, 'server_kill');
@@ -38,9 +38,9 @@ export function scheduleFaults(
   }
 
   const injectors = [
-    cutCommit,
-    cutCommit,
-    ...(roundIndex % ROUNDS_PER_CONNECTION_CUT === 0 ? [cutConnections] : []),
+    interruptCommit,
+    interruptCommit,
+    ...(roundIndex % ROUNDS_PER_DISCONNECT === 0 ? [closeConnections] : []),
     ...(roundIndex % ROUNDS_PER_SERVER_KILL === 1 ? [killServer] : []),
   ];
   return injectors

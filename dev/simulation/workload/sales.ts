@@ -28,7 +28,7 @@ function createDraft(tablet: Actor, cart: Cart): Promise<Order | undefined> {
 }
 
 /** Pays or confirms `draft`, and cancels it after a refusal. */
-async function checkOutDraft(
+async function completeCheckout(
   tablet: Actor,
   draft: Order | undefined,
 ): Promise<void> {
@@ -53,11 +53,11 @@ export async function runSale(tablet: Actor): Promise<void> {
   const availableLines = await readAvailableLines(tablet, period);
   if (availableLines.length > 0) {
     const cart = buildCart(tablet, period, pickLines(tablet, availableLines));
-    await checkOutDraft(tablet, await createDraft(tablet, cart));
+    await completeCheckout(tablet, await createDraft(tablet, cart));
   }
 }
 
-/** Checks out two drafts for all remaining units of one item at once, at times together with a transfer of it. */
+/** Pays for two drafts for all remaining units of one item at once, at times together with a transfer of it. */
 export async function runStockRace(tablet: Actor): Promise<void> {
   const period = pickRentalPeriod(tablet);
   const availableLines = await readAvailableLines(tablet, period);
@@ -71,12 +71,12 @@ export async function runStockRace(tablet: Actor): Promise<void> {
     await createDraft(tablet, cart),
   ];
   await Promise.all([
-    ...drafts.map(draft => checkOutDraft(tablet, draft)),
+    ...drafts.map(draft => completeCheckout(tablet, draft)),
     tablet.random.pickBoolean(25) && transferUnit(tablet, line.itemId),
   ]);
 }
 
-/** Checks out drafts for different items with one coupon at once. */
+/** Pays for drafts for different items with one coupon at once. */
 export async function runCouponRace(tablet: Actor): Promise<void> {
   const period = pickRentalPeriod(tablet);
   const availableLines = await readAvailableLines(tablet, period);
@@ -88,5 +88,5 @@ export async function runCouponRace(tablet: Actor): Promise<void> {
       }),
     ),
   );
-  await Promise.all(drafts.map(draft => checkOutDraft(tablet, draft)));
+  await Promise.all(drafts.map(draft => completeCheckout(tablet, draft)));
 }

@@ -37,7 +37,7 @@ function listOrderActions(order: Order): OrderAction[] {
   const isBooked = order.status === 'confirmed';
   const isOut = order.status === 'out';
   const isPaid = order.amountDue === 0;
-  const hasDebt = order.status === 'returned' && !isPaid;
+  const hasUnpaidBalance = order.status === 'returned' && !isPaid;
   const hasManualRefund = findPendingStorefrontRefund(order) !== undefined;
   const actions: OrderAction[] = [
     {weight: 50, isApplicable: !isPaid, run: payOrder},
@@ -52,7 +52,7 @@ function listOrderActions(order: Order): OrderAction[] {
     {weight: 6, isApplicable: isOut && isPaid, run: refundLine},
     {weight: 40, isApplicable: order.refundDue > 0, run: refundMoneyOwed},
     {weight: 40, isApplicable: hasManualRefund, run: completeStorefrontRefund},
-    {weight: 15, isApplicable: hasDebt, run: writeOffBalance},
+    {weight: 15, isApplicable: hasUnpaidBalance, run: writeOffBalance},
   ];
   return actions.filter(action => action.isApplicable);
 }
