@@ -33,7 +33,7 @@ const listFieldCases = pattern =>
       .map(({path, value}) => ({...routeCase, path, reference: value})),
   );
 
-const isWithout404 = ({idsWithout404, path}) => idsWithout404.includes(path);
+const isExemptFrom404 = ({idsWithout404, path}) => idsWithout404.includes(path);
 const isStaffCase = ({access}) => access === 'staff';
 const isOrderLine = ({path}) => path.endsWith('orderLineId');
 const ID_CASES = listFieldCases(/\.(id|externalRef)$/);
@@ -94,8 +94,11 @@ async function sendWithValue(fieldCase, value) {
   return {status, text: text.replaceAll(value, '')};
 }
 
-const sendWithValueOf = async (owner, fieldCase) =>
-  sendWithValue(fieldCase, await owner.resolveReference(fieldCase.reference));
+const sendWithScenarioValue = async (sourceScenario, fieldCase) =>
+  sendWithValue(
+    fieldCase,
+    await sourceScenario.resolveReference(fieldCase.reference),
+  );
 
 const sendWithUnknownValue = fieldCase =>
   sendWithValue(fieldCase, randomUUID().toUpperCase());
@@ -185,19 +188,19 @@ it.each(ROUTE_CASES.filter(({permission}) => permission))(
 );
 
 describe("another business's", () => {
-  it.each(ID_CASES.filter(idCase => !isWithout404(idCase)))(
+  it.each(ID_CASES.filter(idCase => !isExemptFrom404(idCase)))(
     'id is not found in $path of $route',
     async idCase => {
-      expect(await sendWithValueOf(otherBusiness, idCase)).toMatchObject({
+      expect(await sendWithScenarioValue(otherBusiness, idCase)).toMatchObject({
         status: 404,
       });
     },
   );
 
-  it.each([...ID_CASES.filter(isWithout404), ...CODE_CASES])(
+  it.each([...ID_CASES.filter(isExemptFrom404), ...CODE_CASES])(
     'value counts as unknown in $path of $route',
     async fieldCase => {
-      expect(await sendWithValueOf(otherBusiness, fieldCase)).toEqual(
+      expect(await sendWithScenarioValue(otherBusiness, fieldCase)).toEqual(
         await sendWithUnknownValue(fieldCase),
       );
     },
@@ -206,9 +209,11 @@ describe("another business's", () => {
   it("location is refused in an import's column mapping", async () => {
     const [fieldCase] = listFieldCases(/columnMapping/);
 
-    expect(await sendWithValueOf(otherBusiness, fieldCase)).toMatchObject({
-      status: 422,
-    });
+    expect(await sendWithScenarioValue(otherBusiness, fieldCase)).toMatchObject(
+      {
+        status: 422,
+      },
+    );
   });
 
   it.each(READ_CASES)('data is absent from $route', async routeCase => {
@@ -221,20 +226,20 @@ describe("another business's", () => {
 describe("for staff, another location's", () => {
   it.each(
     LOCATION_ID_CASES.filter(
-      idCase => !isWithout404(idCase) && !isOrderLine(idCase),
+      idCase => !isExemptFrom404(idCase) && !isOrderLine(idCase),
     ),
   )('id is forbidden in $path of $route', async idCase => {
-    expect(await sendWithValueOf(otherLocation, idCase)).toMatchObject({
+    expect(await sendWithScenarioValue(otherLocation, idCase)).toMatchObject({
       status: 403,
     });
   });
 
   it.each(
     LOCATION_ID_CASES.filter(
-      idCase => isWithout404(idCase) || isOrderLine(idCase),
+      idCase => isExemptFrom404(idCase) || isOrderLine(idCase),
     ),
   )('id counts as unknown in $path of $route', async idCase => {
-    expect(await sendWithValueOf(otherLocation, idCase)).toEqual(
+    expect(await sendWithScenarioValue(otherLocation, idCase)).toEqual(
       await sendWithUnknownValue(idCase),
     );
   });

@@ -16,7 +16,7 @@ export async function postAsAdmin(scenario, path, body) {
 const createEmailAddress = scenario =>
   `${scenario.createName()}@example.com`.toLowerCase();
 
-const postNamed = (path, fields) => scenario =>
+const defineNamedResource = (path, fields) => scenario =>
   postAsAdmin(scenario, path, {name: scenario.createName(), ...fields});
 
 /** The resources that all locations of a business share. */
@@ -45,13 +45,13 @@ export const BUSINESS_FACTORIES = {
   unusedEmail: async scenario => createEmailAddress(scenario),
   /** An endpoint address that the test itself serves. */
   loopbackUrl: async ({server}) => server.apiUrl,
-  category: postNamed('/categories'),
-  emptyCategory: postNamed('/categories'),
+  category: defineNamedResource('/categories'),
+  emptyCategory: defineNamedResource('/categories'),
   item: createItem,
   spareItem: createItem,
   unstockedItem: createItem,
-  customer: postNamed('/customers', {phone: '555 0100'}),
-  discount: postNamed('/discounts', {
+  customer: defineNamedResource('/customers', {phone: '555 0100'}),
+  discount: defineNamedResource('/discounts', {
     type: 'percent',
     value: 5,
     minSubtotal: 1_000_000,
@@ -68,7 +68,7 @@ export const BUSINESS_FACTORIES = {
       code: scenario.createName(),
       commissionPct: 5,
     }),
-  apiKey: postNamed('/api-keys'),
+  apiKey: defineNamedResource('/api-keys'),
   storefrontApi: async scenario =>
     new ApiClient(scenario.server.apiUrl, (await scenario.apiKey).key),
   rejectedOrder: async scenario =>

@@ -28,7 +28,7 @@ const postPaymentAction = action => (scenario, order) =>
 const postCheckin = fields => (scenario, order) =>
   postAction('checkin', buildCheckin(order, fields))(scenario, order);
 
-async function handOverUnsigned(scenario, order) {
+async function handOverUnsignedOrder(scenario, order) {
   await setRentalTerms(scenario, null);
   return postAction('handover')(scenario, order);
 }
@@ -87,10 +87,10 @@ export const LOCATION_FACTORIES = {
   draft: defineOrder(),
   pendingOrder: defineOrder(postPayment('card')),
   paidOrder: defineOrder(postPayment('cash')),
-  outOrder: defineOrder(postPayment('cash'), handOverUnsigned),
+  outOrder: defineOrder(postPayment('cash'), handOverUnsignedOrder),
   unpaidReturn: defineOrder(
     postPayment('cash'),
-    handOverUnsigned,
+    handOverUnsignedOrder,
     postCheckin({damageFee: 20_000}),
   ),
   /** Owes rent and no deposit. */

@@ -10,7 +10,7 @@ const MAX_ATTEMPTS_PER_ADDRESS = 10;
 const MAX_ATTEMPTS_PER_SUBJECT = 50;
 
 export interface Attempt {
-  /** What is being guessed, such as `login:` followed by the e-mail address. */
+  /** The throttled key, such as `login:` followed by the e-mail address. */
   subject: string;
   ipAddress: string | undefined;
 }
