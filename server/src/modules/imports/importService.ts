@@ -33,8 +33,14 @@ async function runImportProcess(message: ImportMessage): Promise<ImportResult> {
   });
   child.send(message);
   const [exitCode, signal] = await once(child, 'close');
+  if (!reply && child.killed) {
+    throw new ApiError(
+      'service_unavailable',
+      'The import took too long. It is safe to import the same file again.',
+    );
+  }
   if (!reply) {
-    // The heap limit and the timeout both end the child with a signal, which rolls its transaction back.
+    // The heap limit ends the child with a signal, which rolls its transaction back.
     throw signal
       ? createSizeError()
       : new Error(`importProcess exited with code ${exitCode} before replying`);

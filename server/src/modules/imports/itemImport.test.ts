@@ -62,14 +62,17 @@ describe('a row', () => {
     ]);
   });
 
-  it('warns when it lowers the units', async () => {
+  it('previews the orders that lower units leave short', async () => {
     await store.importItems(TENT_FILE);
+    const [tent] = await store.listItems();
+    await store.createConfirmedOrder(tent, {qty: 2, startHours: 24});
+    await store.createConfirmedOrder(tent, {qty: 1, startHours: 96});
 
-    const {warnings} = await store.importItems('SKU,Qty\n007,1');
+    const {warnings} = await store.importItems('SKU,Qty\n007,1', {
+      dryRun: true,
+    });
 
-    expect(warnings).toEqual([
-      'This file lowers the units of 1 item, which can leave a booked order short.',
-    ]);
+    expect(warnings).toEqual(['This leaves 1 order short: #1001.']);
   });
 
   it('previews its changes', async () => {

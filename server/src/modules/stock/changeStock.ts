@@ -1,19 +1,15 @@
-import {ApiError} from '@dueback/domain/api/errors';
 import type {ShortageConfirmation} from '@dueback/domain/api/stockChanges';
 import {
   EMPTY_STOCK,
   type ItemStock,
 } from '@dueback/domain/availability/availability';
 import {listNewlyShortOrderIds} from '@dueback/domain/availability/stockChanges';
-import {formatCount} from '@dueback/domain/text';
 
 import type {BusinessContext} from '../../context';
 import {insertOrderEvent} from '../orderEvents/orderEventRepository';
-import {selectOrderReferencePage} from '../planning/orderReferenceRepository';
 import {lockItemStock} from './availabilityService';
+import {createShortageRefusal} from './shortageRefusal';
 import {lockOrCreateStockRows, markStockReduced} from './stockRepository';
-
-const MAX_NAMED_ORDER_COUNT = 10;
 
 interface StockChange extends ShortageConfirmation {
   itemId: string;
@@ -49,28 +45,6 @@ function restoreOrderReservations(
       ...current.reservations.filter(({state}) => state === 'downtime'),
     ],
   };
-}
-
-async function createShortageRefusal(
-  transaction: BusinessContext,
-  orderIds: readonly string[],
-): Promise<ApiError> {
-  const {data: orders} = await selectOrderReferencePage(transaction, orderIds, {
-    limit: MAX_NAMED_ORDER_COUNT,
-  });
-  const orderCount = new Set(orderIds).size;
-  const names = orders
-    .map(({number, customerName}) =>
-      customerName ? `#${number} (${customerName})` : `#${number}`,
-    )
-    .join(', ');
-  const omittedText =
-    orderCount > orders.length ? ` and ${orderCount - orders.length} more` : '';
-  return new ApiError(
-    'shortage_unconfirmed',
-    `This leaves ${formatCount(orderCount, 'order')} short: ${names}${omittedText}.`,
-    {orderCount, orders},
-  );
 }
 
 /**

@@ -36,14 +36,20 @@ export function listChangedStock({
     .map(entry => ({...entry, itemId: after.id}));
 }
 
-export function listReducedStock(
-  change: ItemChange,
-): (StockEntry & {itemId: string})[] {
-  return listChangedStock(change).filter(entry =>
-    change.before?.stock.some(
-      stored => isSameLocation(stored, entry) && entry.units < stored.units,
-    ),
-  );
+export interface StockReduction extends StockEntry {
+  itemId: string;
+  previousUnits: number;
+}
+
+export function listReducedStock(change: ItemChange): StockReduction[] {
+  return listChangedStock(change)
+    .map(entry => ({
+      ...entry,
+      previousUnits:
+        change.before?.stock.find(stored => isSameLocation(stored, entry))
+          ?.units ?? 0,
+    }))
+    .filter(({units, previousUnits}) => units < previousUnits);
 }
 
 export function listChangedTiers({

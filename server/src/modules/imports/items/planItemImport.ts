@@ -31,6 +31,8 @@ import {
   type StoredCatalogue,
 } from './matchItems';
 import {type ImportLocations, type ItemRow, readItemRows} from './readItemRows';
+import type {ImportScope} from './itemImportRepository';
+import {findShortageWarning} from './shortageWarning';
 
 const MONEY_FIELDS: readonly string[] = [
   ...Object.values(PRICE_FIELD_BY_UNIT),
@@ -97,14 +99,6 @@ function listWarnings(
       `${formatCount(unpricedCount, 'new item')} can’t be rented until you set a price.`,
     );
   }
-  const reducedCount = rows.filter(
-    row => listReducedStock(row).length > 0,
-  ).length;
-  if (reducedCount > 0) {
-    warnings.push(
-      `This file lowers the units of ${formatCount(reducedCount, 'item')}, which can leave a booked order short.`,
-    );
-  }
   return warnings;
 }
 
@@ -128,7 +122,7 @@ function formatItemValues(
 }
 
 export async function planItemImport(
-  scope: BusinessScope,
+  scope: ImportScope,
   table: MappedTable,
   importLocations: ImportLocations,
 ): Promise<ImportPlan<CatalogueItem>> {
@@ -156,6 +150,13 @@ export async function planItemImport(
   );
 
   const warnings = listWarnings(table, rows);
+  const shortageWarning = await findShortageWarning(
+    scope,
+    rows.flatMap(listReducedStock),
+  );
+  if (shortageWarning) {
+    warnings.unshift(shortageWarning);
+  }
   if (foreignCurrencySign) {
     warnings.unshift(
       `This file’s amounts are marked ${foreignCurrencySign}. They are read as ${currency}, without conversion.`,
