@@ -1,7 +1,8 @@
 import type {CrashReporter} from '../device/DeviceServices';
+import {redactError} from '../device/redactError';
 import {hasErrorCode} from './requestError';
 
-/** Records a programming error. Its message may quote customer data, so only its name and stack frames are sent. */
+/** Records a programming error. Refusals and connection errors are ignored. */
 export function reportUnexpectedError(
   crashReporter: CrashReporter,
   error: unknown,
@@ -9,7 +10,5 @@ export function reportUnexpectedError(
   if (!(error instanceof Error) || !hasErrorCode(error, 'unexpected')) {
     return;
   }
-  const redactedError = new Error(error.name);
-  redactedError.stack = error.stack?.replace(error.message, '');
-  crashReporter.recordError(redactedError);
+  crashReporter.recordError(redactError(error));
 }

@@ -22,6 +22,20 @@ it('records an error in Crashlytics when Firebase is configured', () => {
   expect(recordError).toHaveBeenCalledWith('crashlytics', error);
 });
 
+it('removes the message of an uncaught error before Crashlytics sees it', () => {
+  const crashlyticsHandler = jest.fn();
+  ErrorUtils.setGlobalHandler(crashlyticsHandler);
+  jest.mocked(getApps).mockReturnValue([{name: '[DEFAULT]'}]);
+  jest
+    .mocked(getCrashlytics)
+    .mockReturnValue({isCrashlyticsCollectionEnabled: true});
+  createCrashReporter();
+
+  ErrorUtils.getGlobalHandler()(new TypeError('Maya Chen'), true);
+
+  expect(crashlyticsHandler).toHaveBeenCalledWith(new Error('TypeError'), true);
+});
+
 it('does not initialize Crashlytics without a Firebase configuration', () => {
   jest.mocked(getApps).mockReturnValue([]);
 
