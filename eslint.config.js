@@ -1,4 +1,5 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const importSortPlugin = require('eslint-plugin-simple-import-sort');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/test/**'];
 
@@ -62,7 +63,9 @@ module.exports = [
   },
   ...reactNativeConfig,
   {
+    plugins: {'import-sort': importSortPlugin},
     rules: {
+      'import-sort/imports': 'error',
       'react/react-in-jsx-scope': 'off',
       'no-nested-ternary': 'error',
       'no-void': ['error', {allowAsStatement: true}],

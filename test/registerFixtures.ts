@@ -4,7 +4,7 @@ import type {OrderRecord} from '@dueback/domain/orders/types';
 
 import {BUSINESS, createPage, HARBOR_LOCATION} from './fixtures';
 
-export const BIKES: Category = {
+const BIKES: Category = {
   id: 'bikes',
   businessId: BUSINESS.id,
   name: 'Bikes',
@@ -35,7 +35,7 @@ export const BIKE: Item = {
   stock: [{locationId: HARBOR_LOCATION.id, units: 3}],
 };
 
-export const HELMET: Item = {
+const HELMET: Item = {
   ...BIKE,
   id: 'helmet',
   categoryId: ACCESSORIES.id,

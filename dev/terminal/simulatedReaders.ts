@@ -14,7 +14,7 @@ import {
   OFFLINE_REJECTION,
 } from './messages';
 
-export const DECLINE_REASON = '210 Not enough balance';
+const DECLINE_REASON = '210 Not enough balance';
 
 /** What happens to one payment or refund. The empty outcome is an approval. */
 export interface SimulatedOutcome extends ApprovalAmounts {

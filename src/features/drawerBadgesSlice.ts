@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {DrawerRouteName} from '../navigation/routes';
 
-export type DrawerBadgesState = Partial<Record<DrawerRouteName, number>>;
+type DrawerBadgesState = Partial<Record<DrawerRouteName, number>>;
 
 const initialState: DrawerBadgesState = {};
 

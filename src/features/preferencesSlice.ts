@@ -6,7 +6,7 @@ export type ThemePreference = 'dark' | 'light' | 'system';
 export type PaperWidthMm = 58 | 80;
 
 /** Settings of the device, which outlive a sign-out. */
-export interface PreferencesState {
+interface PreferencesState {
   theme: ThemePreference;
   printer: PrinterDevice | null;
   paperWidthMm: PaperWidthMm;

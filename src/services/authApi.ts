@@ -18,7 +18,7 @@ import {reportUnexpectedError} from './reportUnexpectedError';
 import {type ApiRequest, sendRequest} from './sendRequest';
 
 /** The `queryFn` of a route that responds as login does. The tokens go to the keystore and never enter the store. */
-export function startSession(
+function startSession(
   request: ApiRequest,
   queryApi: BaseQueryApi,
 ): Promise<QueryResult<Profile>> {
@@ -35,7 +35,7 @@ export function startSession(
   });
 }
 
-export const authApi = api.injectEndpoints({
+const authApi = api.injectEndpoints({
   endpoints: build => ({
     signIn: build.mutation<Profile, LoginInput>({
       queryFn: (body, queryApi) =>

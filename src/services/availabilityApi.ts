@@ -7,7 +7,7 @@ import {api} from './api';
 
 export type AvailableUnitsByItem = Record<string, number>;
 
-export const availabilityApi = api.injectEndpoints({
+const availabilityApi = api.injectEndpoints({
   endpoints: build => ({
     getAvailability: build.query<AvailableUnitsByItem, AvailabilityQuery>({
       query: params => ({url: '/availability', params}),

@@ -15,14 +15,11 @@ import type {PickedFile} from '../device/DeviceServices';
 import {api, ORDER_CHANGE_TAGS} from './api';
 import {createPagedQuery, type PageCursor} from './pagination';
 
-export type ItemFilter = Pick<
-  ItemListQuery,
-  'search' | 'categoryId' | 'active'
->;
+type ItemFilter = Pick<ItemListQuery, 'search' | 'categoryId' | 'active'>;
 
 export const ITEM_CHANGE_TAGS = ['Item', ...ORDER_CHANGE_TAGS] as const;
 
-export const catalogueAdminApi = api.injectEndpoints({
+const catalogueAdminApi = api.injectEndpoints({
   endpoints: build => ({
     getSetupProgress: build.query<SetupProgress, void>({
       query: () => ({url: '/business/setup-progress'}),

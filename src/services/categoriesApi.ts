@@ -3,7 +3,7 @@ import type {Category} from '@dueback/domain/api/catalogue';
 import {api} from './api';
 import {fetchAllPages} from './pagination';
 
-export const categoriesApi = api.injectEndpoints({
+const categoriesApi = api.injectEndpoints({
   endpoints: build => ({
     /** Ordered by `sort`, then by name. */
     listCategories: build.query<Category[], void>({

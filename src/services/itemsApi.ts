@@ -3,7 +3,7 @@ import type {Item} from '@dueback/domain/api/catalogue';
 import {api} from './api';
 import {fetchAllPages} from './pagination';
 
-export const itemsApi = api.injectEndpoints({
+const itemsApi = api.injectEndpoints({
   endpoints: build => ({
     /** Every active item, with the tiers and stock of one location. */
     listLocationItems: build.query<Item[], {locationId: string}>({

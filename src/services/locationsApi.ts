@@ -8,7 +8,7 @@ import type {
 import {api} from './api';
 import {fetchAllPages} from './pagination';
 
-export const locationsApi = api.injectEndpoints({
+const locationsApi = api.injectEndpoints({
   endpoints: build => ({
     listLocations: build.query<ListedLocation[], void>({
       queryFn: (_argument, queryApi) =>

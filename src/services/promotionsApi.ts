@@ -15,7 +15,7 @@ import type {
 import {api} from './api';
 import {createPagedQuery, type PageCursor} from './pagination';
 
-export const promotionsApi = api.injectEndpoints({
+const promotionsApi = api.injectEndpoints({
   endpoints: build => ({
     listDiscounts: build.infiniteQuery<
       Page<WithResults<Discount>>,

@@ -17,7 +17,7 @@ import type {
 import {api} from './api';
 import {createPagedQuery, type PageCursor} from './pagination';
 
-export const reportsApi = api.injectEndpoints({
+const reportsApi = api.injectEndpoints({
   endpoints: build => ({
     getSalesReport: build.query<Report<SalesReportRow>, SalesReportQuery>({
       query: params => ({url: '/reports', params}),

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 /** Persisted, so that a restart still announces the orders that arrived in the meantime. */
-export interface OrderSyncState {
+interface OrderSyncState {
   locationId: string | null;
   /** The last event received at `locationId`; null before the first response. */
   sequence: number | null;

@@ -52,7 +52,11 @@ test('a file that is not a photo is reported in the form', async ({page}) => {
 
 test("an override changes the price on the location's Register", async ({
   page,
+  store,
 }) => {
+  await page.getByRole('button', {name: 'Add City bike'}).waitFor();
+  await store.createLocation({name: 'Lakeside'});
+  await page.reload();
   await openManageTab(page, 'Pricing');
   await openItem(page);
   await pressButton(page, 'Add location override');

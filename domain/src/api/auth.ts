@@ -16,12 +16,9 @@ const passwordTextSchema = z
   .normalize('NFKC')
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
 
-export const currentPasswordSchema = passwordTextSchema.min(
-  1,
-  'Enter your password',
-);
+const currentPasswordSchema = passwordTextSchema.min(1, 'Enter your password');
 
-export const newPasswordSchema = passwordTextSchema.min(
+const newPasswordSchema = passwordTextSchema.min(
   MIN_PASSWORD_LENGTH,
   `Use at least ${MIN_PASSWORD_LENGTH} characters`,
 );

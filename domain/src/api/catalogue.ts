@@ -176,7 +176,6 @@ export const availabilityQuerySchema = z.object({
 export type CreateItemInput = z.output<typeof createItemSchema>;
 export type CreateStockedItemInput = z.output<typeof createStockedItemSchema>;
 export type UpdateItemInput = z.output<typeof updateItemSchema>;
-export type SetStockInput = z.output<typeof setStockSchema>;
 export type ItemListQuery = z.output<typeof itemListQuerySchema>;
 export type AvailabilityQuery = z.output<typeof availabilityQuerySchema>;
 

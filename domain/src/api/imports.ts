@@ -55,7 +55,7 @@ export interface RowError {
 
 export type RowOutcome = 'created' | 'updated' | 'unchanged';
 
-export interface RowPreview {
+interface RowPreview {
   rowNumber: number;
   outcome: RowOutcome;
   name: string;

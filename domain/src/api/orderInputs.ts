@@ -22,7 +22,7 @@ const optionalReasonSchema = createNullableTextSchema(reasonSchema).optional();
 const optionalReferenceSchema = createNullableTextSchema(
   createTextSchema(MAX_CODE_LENGTH),
 ).optional();
-export const optionalPromotionCodeSchema =
+const optionalPromotionCodeSchema =
   createNullableTextSchema(promotionCodeSchema).optional();
 
 export function createLinesSchema<Line extends z.ZodType>(

@@ -11,7 +11,7 @@ import {
 } from './fields';
 import {pageQuerySchema} from './pagination';
 
-export const DOWNTIME_RESOLUTIONS = ['back_in_service', 'written_off'] as const;
+const DOWNTIME_RESOLUTIONS = ['back_in_service', 'written_off'] as const;
 
 export type DowntimeResolution = (typeof DOWNTIME_RESOLUTIONS)[number];
 export type DowntimeCause = 'damaged' | 'missing' | 'maintenance';

@@ -45,7 +45,7 @@ export const PRICE_FIELD_BY_UNIT: Record<PriceUnit, ItemField> = {
 };
 
 /** The fields that can have a column for each location. */
-export const LOCATION_FIELDS: readonly string[] = [
+const LOCATION_FIELDS: readonly string[] = [
   'units',
   ...Object.values(PRICE_FIELD_BY_UNIT),
 ];

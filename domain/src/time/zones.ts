@@ -46,10 +46,7 @@ export function convertToWallClock(
 }
 
 /** Inverts `convertToWallClock`. A skipped time moves forward; a repeated time is its first occurrence. */
-export function convertFromWallClock(
-  wallClock: UTCDate,
-  timezone: string,
-): Date {
+function convertFromWallClock(wallClock: UTCDate, timezone: string): Date {
   const wallClockMs = wallClock.getTime();
   return new Date(
     wallClockMs + getZone(timezone).parse(wallClockMs) * MINUTE_MS,

@@ -33,7 +33,7 @@ export interface TextColumn {
   align?: 'right';
 }
 
-export function getContentWidth(pdf: Pdf): number {
+function getContentWidth(pdf: Pdf): number {
   return pdf.page.width - 2 * PAGE_MARGIN;
 }
 
@@ -43,7 +43,7 @@ function applyStyle(pdf: Pdf, style: TextStyle): Pdf {
 }
 
 /** Starts a new page unless `height` fits on the current one. */
-export function reserveHeight(pdf: Pdf, height: number): void {
+function reserveHeight(pdf: Pdf, height: number): void {
   if (pdf.y + height > pdf.page.maxY()) {
     pdf.addPage();
   }

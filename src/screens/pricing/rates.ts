@@ -38,7 +38,7 @@ export const EMPTY_RATES: Rates = {
   week: null,
 };
 
-export function listOverrideLocationIds(tiers: readonly PriceTier[]): string[] {
+function listOverrideLocationIds(tiers: readonly PriceTier[]): string[] {
   return [...new Set(tiers.flatMap(tier => tier.locationId ?? []))];
 }
 

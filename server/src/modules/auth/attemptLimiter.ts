@@ -9,7 +9,7 @@ const WINDOW_SECONDS = 15 * 60;
 const MAX_ATTEMPTS_PER_ADDRESS = 10;
 const MAX_ATTEMPTS_PER_SUBJECT = 50;
 
-export interface Attempt {
+interface Attempt {
   /** The throttled key, such as `login:` followed by the e-mail address. */
   subject: string;
   ipAddress: string | undefined;

@@ -37,7 +37,7 @@ function calculateSessionExpiry(context: ServerContext): Date {
   return addDays(context.getCurrentTime(), SESSION_IDLE_TIMEOUT_DAYS);
 }
 
-export async function requireSessionUser(
+async function requireSessionUser(
   context: ServerContext,
   sessionId: string,
 ): Promise<User> {
