@@ -31,12 +31,12 @@ import {
 import {
   buildSamplePriceTiers,
   buildSampleStock,
-  type SampleCategory,
   SAMPLE_BUSINESS_NAME,
   SAMPLE_CATEGORIES,
   SAMPLE_CUSTOMERS,
   SAMPLE_LOCATIONS,
   SAMPLE_MERCHANT_ACCOUNT_ID,
+  type SampleCategory,
 } from './sampleData';
 
 const OVERRIDE_SURCHARGE = 500;

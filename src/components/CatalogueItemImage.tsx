@@ -1,8 +1,9 @@
-import {ItemImage} from './ItemImage';
 import type {ReactElement} from 'react';
+
 import {selectCachedCatalogue} from '../features/catalogueSlice';
 import {useActiveLocation} from '../hooks/sessionHooks';
 import {useAppSelector} from '../hooks/storeHooks';
+import {ItemImage} from './ItemImage';
 
 /** Reads the persisted catalogue, so that a list row opens no query of its own. */
 export function CatalogueItemImage({itemId}: {itemId: string}): ReactElement {

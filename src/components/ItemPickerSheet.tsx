@@ -1,20 +1,21 @@
+import type {Item} from '@dueback/domain/api/catalogue';
+import {hasPrice, resolvePriceTiers} from '@dueback/domain/pricing/unitPrice';
+import type {RentalPeriod} from '@dueback/domain/time/rentalPeriod';
+import {skipToken} from '@reduxjs/toolkit/query';
+import {type ReactElement, useState} from 'react';
+
+import {useActiveLocation} from '../hooks/sessionHooks';
+import {useCatalogue} from '../hooks/useCatalogue';
 import {getAvailableUnits} from '../screens/register/useAvailableUnits';
-import {filterOptions} from './options';
+import {useGetAvailabilityQuery} from '../services/availabilityApi';
 import {Badge} from './Badge';
 import {CatalogueItemImage} from './CatalogueItemImage';
-import type {Item} from '@dueback/domain/api/catalogue';
 import {List} from './List';
 import {ListRow} from './ListRow';
-import {type ReactElement, useState} from 'react';
-import type {RentalPeriod} from '@dueback/domain/time/rentalPeriod';
+import {filterOptions} from './options';
 import {ScanButton} from './scanning/ScanButton';
 import {SearchField} from './SearchField';
 import {Sheet} from './Sheet';
-import {hasPrice, resolvePriceTiers} from '@dueback/domain/pricing/unitPrice';
-import {useActiveLocation} from '../hooks/sessionHooks';
-import {useCatalogue} from '../hooks/useCatalogue';
-import {useGetAvailabilityQuery} from '../services/availabilityApi';
-import {skipToken} from '@reduxjs/toolkit/query';
 
 interface ItemPickerSheetProps {
   title: string;

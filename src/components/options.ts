@@ -1,4 +1,5 @@
 import {foldText} from '@dueback/domain/text';
+
 import type {IconName} from './Icon';
 
 /** One choice of a chip row, segmented control or select. */

@@ -6,9 +6,9 @@ import type {User} from '@dueback/domain/api/users';
 import {
   selectActiveLocation,
   selectBusiness,
+  selectLocations,
   selectSelectableLocations,
   selectUser,
-  selectLocations,
 } from '../features/sessionSlice';
 import type {RootState} from '../store';
 import {useAppSelector} from './storeHooks';

@@ -1,5 +1,5 @@
-import {type AsyncAction, useAsyncAction} from './useAsyncAction';
 import {useShareDownloadMutation} from '../services/downloadsApi';
+import {type AsyncAction, useAsyncAction} from './useAsyncAction';
 
 export interface CsvExport {
   url: string;

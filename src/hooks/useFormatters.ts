@@ -5,7 +5,7 @@ import {
   formatTime,
 } from '@dueback/domain/time/format';
 import type {Instant} from '@dueback/domain/time/zones';
-import {useMemo, useContext} from 'react';
+import {useContext, useMemo} from 'react';
 
 import {TimezoneContext} from '../context/TimezoneContext';
 import {useBusiness, useOptionalActiveLocation} from './sessionHooks';

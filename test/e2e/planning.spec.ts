@@ -1,6 +1,6 @@
 import {formatInTimezone} from '@dueback/domain/time/format';
 
-import {createStockedLocation, createDowntime} from '../api/planningFixture';
+import {createDowntime, createStockedLocation} from '../api/planningFixture';
 import {openDrawerScreen, pressButton, signIn} from './appActions';
 import {expect, test} from './fixtures';
 import {

@@ -1,10 +1,10 @@
 import {
+  type DocumentPickerResponse,
   errorCodes,
   isErrorWithCode,
   keepLocalCopy,
   pick,
   types,
-  type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import {Platform} from 'react-native';
 

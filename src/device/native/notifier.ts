@@ -1,8 +1,8 @@
 import notifee, {
   AndroidImportance,
   AuthorizationStatus,
-  EventType,
   type Event,
+  EventType,
   type Notification,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';

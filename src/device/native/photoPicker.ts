@@ -1,7 +1,7 @@
 import {
+  type ImagePickerResponse,
   launchCamera,
   launchImageLibrary,
-  type ImagePickerResponse,
   type OptionsCommon,
 } from 'react-native-image-picker';
 

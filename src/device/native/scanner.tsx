@@ -1,4 +1,4 @@
-import {Suspense, type ReactElement} from 'react';
+import {type ReactElement, Suspense} from 'react';
 import {StyleSheet} from 'react-native';
 import {Camera, CameraType} from 'react-native-camera-kit';
 

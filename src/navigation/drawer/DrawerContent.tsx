@@ -3,7 +3,7 @@ import {
   getDrawerStatusFromState,
 } from '@react-navigation/drawer';
 import type {ReactElement} from 'react';
-import {ScrollView, View, Keyboard} from 'react-native';
+import {Keyboard, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button} from '../../components/Button';

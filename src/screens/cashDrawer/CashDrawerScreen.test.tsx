@@ -2,7 +2,7 @@ import {ApiError} from '@dueback/domain/api/errors';
 import {screen} from '@testing-library/react-native';
 
 import {createPage} from '../../../test/fixtures';
-import {renderScreen, renderElement} from '../../../test/renderScreen';
+import {renderElement, renderScreen} from '../../../test/renderScreen';
 import {enterText, pressButton} from '../../../test/userActions';
 import {CashDrawerScreen} from './CashDrawerScreen';
 import {CashOnHand} from './CashOnHand';

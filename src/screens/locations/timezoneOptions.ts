@@ -25,11 +25,9 @@ export function listTimezoneOptions(initialTimezone: string): Option[] {
       LISTED_TIMEZONE_PATTERN.test(timezone),
     ),
   ]);
-  return [...timezones]
-    .filter(Boolean)
-    .map(timezone => ({
-      value: timezone,
-      label: formatTimezone(timezone),
-      description: timezone,
-    }));
+  return [...timezones].filter(Boolean).map(timezone => ({
+    value: timezone,
+    label: formatTimezone(timezone),
+    description: timezone,
+  }));
 }

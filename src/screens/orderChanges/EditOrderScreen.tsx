@@ -1,12 +1,13 @@
-import {EditOrderForm} from './components/EditOrderForm';
 import type {Order} from '@dueback/domain/api/orders';
-import {OrderChangeResult} from './components/OrderChangeResult';
-import {QueryState} from '../../components/QueryState';
 import {type ReactElement, useState} from 'react';
-import type {RootScreenProps} from '../../navigation/routes';
+
+import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
 import {useFormatters} from '../../hooks/useFormatters';
+import type {RootScreenProps} from '../../navigation/routes';
 import {useGetOrderQuery} from '../../services/ordersApi';
+import {EditOrderForm} from './components/EditOrderForm';
+import {OrderChangeResult} from './components/OrderChangeResult';
 
 function OrderEditor({order}: {order: Order}): ReactElement {
   const {formatDateTime} = useFormatters();

@@ -1,29 +1,30 @@
+import type {Item} from '@dueback/domain/api/catalogue';
+import {swapSchema} from '@dueback/domain/api/orderInputs';
+import {
+  getOutstandingQty,
+  requireOrderLine,
+} from '@dueback/domain/orders/lines';
+import {MINUTE_MS} from '@dueback/domain/time/constants';
+import {getEpochMs} from '@dueback/domain/time/zones';
+import {type ReactElement, useState} from 'react';
+
+import {SegmentedField} from '../../components/form/ChoiceFields';
+import {Field} from '../../components/form/Field';
+import {FormSheet} from '../../components/form/FormSheet';
+import {IntegerField} from '../../components/form/NumberField';
+import {PickerButton} from '../../components/form/PickerButton';
+import {SelectField} from '../../components/form/SelectField';
+import {useApiForm} from '../../components/form/useApiForm';
+import {ItemPickerSheet} from '../../components/ItemPickerSheet';
+import {useToast} from '../../context/ToastContext';
+import {useNow} from '../../hooks/useNow';
+import {useSwapUnitsMutation} from '../../services/orderActionsApi';
+import type {OrderSheetProps} from '../orders/sheets/OrderSheetProps';
 import {
   CONDITION_OPTIONS,
   DOWNTIME_HINT,
   listOutstandingLines,
 } from '../returns/returnCounts';
-import {Field} from '../../components/form/Field';
-import {FormSheet} from '../../components/form/FormSheet';
-import {IntegerField} from '../../components/form/NumberField';
-import type {Item} from '@dueback/domain/api/catalogue';
-import {ItemPickerSheet} from '../../components/ItemPickerSheet';
-import {MINUTE_MS} from '@dueback/domain/time/constants';
-import type {OrderSheetProps} from '../orders/sheets/OrderSheetProps';
-import {PickerButton} from '../../components/form/PickerButton';
-import {type ReactElement, useState} from 'react';
-import {SegmentedField} from '../../components/form/ChoiceFields';
-import {SelectField} from '../../components/form/SelectField';
-import {getEpochMs} from '@dueback/domain/time/zones';
-import {
-  getOutstandingQty,
-  requireOrderLine,
-} from '@dueback/domain/orders/lines';
-import {swapSchema} from '@dueback/domain/api/orderInputs';
-import {useApiForm} from '../../components/form/useApiForm';
-import {useNow} from '../../hooks/useNow';
-import {useSwapUnitsMutation} from '../../services/orderActionsApi';
-import {useToast} from '../../context/ToastContext';
 
 const returnedUnitsSchema = swapSchema.omit({itemId: true});
 

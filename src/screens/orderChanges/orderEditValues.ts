@@ -1,14 +1,14 @@
+import type {Item} from '@dueback/domain/api/catalogue';
 import type {CustomerContact} from '@dueback/domain/api/customers';
 import type {EditOrderInput} from '@dueback/domain/api/orderInputs';
-import type {Item} from '@dueback/domain/api/catalogue';
+import type {Order} from '@dueback/domain/api/orders';
 import {
   type LineRequest,
-  type RentableItem,
   mergeLineRequests,
+  type RentableItem,
 } from '@dueback/domain/orders/lines';
-import type {Order} from '@dueback/domain/api/orders';
-import type {RentalPeriod} from '@dueback/domain/time/rentalPeriod';
 import {resolvePriceTiers} from '@dueback/domain/pricing/unitPrice';
+import type {RentalPeriod} from '@dueback/domain/time/rentalPeriod';
 
 export interface OrderEditValues extends RentalPeriod {
   /** A removed item stays with a `qty` of 0, so that it can be added back. */

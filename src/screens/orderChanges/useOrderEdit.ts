@@ -1,26 +1,27 @@
-import {type AsyncAction, useAsyncAction} from '../../hooks/useAsyncAction';
+import {instantSchema} from '@dueback/domain/api/fields';
+import {editOrderSchema} from '@dueback/domain/api/orderInputs';
 import type {Order} from '@dueback/domain/api/orders';
+import {editOrder} from '@dueback/domain/orders/edit';
+import type {OrderRecord} from '@dueback/domain/orders/types';
+import {getEpochMs} from '@dueback/domain/time/zones';
+import {useState} from 'react';
+
+import {useUnsavedChangesGuard} from '../../components/form/useDiscardConfirmation';
+import {type AsyncAction, useAsyncAction} from '../../hooks/useAsyncAction';
+import {useCatalogue} from '../../hooks/useCatalogue';
+import {useNow} from '../../hooks/useNow';
+import {useEditOrderMutation} from '../../services/orderActionsApi';
 import {
-  type OrderEditValues,
+  convertToRequestError,
+  type RequestError,
+} from '../../services/requestError';
+import {useOrderPreview} from '../orders/useOrderPreview';
+import {
   buildEditInput,
   convertToRentableItem,
   getEditValues,
+  type OrderEditValues,
 } from './orderEditValues';
-import type {OrderRecord} from '@dueback/domain/orders/types';
-import {
-  type RequestError,
-  convertToRequestError,
-} from '../../services/requestError';
-import {editOrder} from '@dueback/domain/orders/edit';
-import {editOrderSchema} from '@dueback/domain/api/orderInputs';
-import {getEpochMs} from '@dueback/domain/time/zones';
-import {instantSchema} from '@dueback/domain/api/fields';
-import {useCatalogue} from '../../hooks/useCatalogue';
-import {useEditOrderMutation} from '../../services/orderActionsApi';
-import {useNow} from '../../hooks/useNow';
-import {useOrderPreview} from '../orders/useOrderPreview';
-import {useState} from 'react';
-import {useUnsavedChangesGuard} from '../../components/form/useDiscardConfirmation';
 
 export interface OrderEdit {
   values: OrderEditValues;

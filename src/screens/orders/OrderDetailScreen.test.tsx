@@ -14,10 +14,10 @@ import {
   payOrder,
 } from '../../../domain/test/orderFixtures';
 import {
-  NOW,
-  STAFF_USER,
   HARBOR_LOCATION,
   LAKESIDE_LOCATION,
+  NOW,
+  STAFF_USER,
 } from '../../../test/fixtures';
 import {
   createApiOrder,

@@ -1,10 +1,11 @@
-import {OrderDetail} from './components/OrderDetail';
-import {Panel} from '../../components/Card';
 import type {ReactElement} from 'react';
-import type {RootScreenProps} from '../../navigation/routes';
-import {Screen} from '../../components/Screen';
 import {StyleSheet} from 'react-native';
+
+import {Panel} from '../../components/Card';
+import {Screen} from '../../components/Screen';
 import {useResponsive} from '../../hooks/useResponsive';
+import type {RootScreenProps} from '../../navigation/routes';
+import {OrderDetail} from './components/OrderDetail';
 
 export function OrderDetailScreen({
   route,

@@ -1,19 +1,20 @@
-import type {DrawerParamList, DrawerRouteProps} from '../../navigation/routes';
-import {EMPTY_STATE_BY_FILTER, NO_MATCHING_ORDERS} from './orderEmptyStates';
+import type {OrderStatusFilter} from '@dueback/domain/api/orders';
+import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
+
 import {EmptyState} from '../../components/EmptyState';
 import {ListDetailLayout} from '../../components/ListDetailLayout';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {useResponsive} from '../../hooks/useResponsive';
+import type {DrawerParamList, DrawerRouteProps} from '../../navigation/routes';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {OrderDetail} from './components/OrderDetail';
 import {OrderRow} from './components/OrderRow';
 import {OrderSearchField} from './components/OrderSearchField';
-import type {OrderStatusFilter} from '@dueback/domain/api/orders';
 import {OrderTabs} from './components/OrderTabs';
-import {PagedList} from '../../components/PagedList';
-import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
-import {Screen} from '../../components/Screen';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {EMPTY_STATE_BY_FILTER, NO_MATCHING_ORDERS} from './orderEmptyStates';
 import {useOrderList} from './useOrderList';
 import {useOrderSearch} from './useOrderSearch';
-import {useResponsive} from '../../hooks/useResponsive';
 
 export function OrdersScreen({
   route,

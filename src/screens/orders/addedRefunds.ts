@@ -1,5 +1,5 @@
-import type {OrderRecord, Tender} from '@dueback/domain/orders/types';
 import {sumBy} from '@dueback/domain/collections';
+import type {OrderRecord, Tender} from '@dueback/domain/orders/types';
 
 /** Returns the refund tenders that `current` has and `previous` lacks. */
 export function listAddedRefunds(

@@ -1,15 +1,16 @@
-import type {Option} from '../../components/options';
-import type {Order} from '@dueback/domain/api/orders';
-import type {StaffOrderContext} from '@dueback/domain/orders/context';
-import {calculateDeficit} from '@dueback/domain/orders/balance';
-import {calculateMaxRefund} from '@dueback/domain/orders/refunds';
 import {canGiveRefund, isAdmin} from '@dueback/domain/access/permissions';
-import {canUndoHandover} from '@dueback/domain/orders/handover';
+import type {Order} from '@dueback/domain/api/orders';
+import {calculateDeficit} from '@dueback/domain/orders/balance';
+import type {StaffOrderContext} from '@dueback/domain/orders/context';
 import {canVoidTender} from '@dueback/domain/orders/corrections';
+import {canUndoHandover} from '@dueback/domain/orders/handover';
+import {calculateMaxRefund} from '@dueback/domain/orders/refunds';
 import {
   findPendingPaymentTender,
   isActionAllowed,
 } from '@dueback/domain/orders/status';
+
+import type {Option} from '../../components/options';
 
 export type OrderActionName =
   | 'handover'

@@ -1,5 +1,6 @@
-import type {EmptyStateProps} from '../../components/EmptyState';
 import type {OrderStatusFilter} from '@dueback/domain/api/orders';
+
+import type {EmptyStateProps} from '../../components/EmptyState';
 
 export const NO_MATCHING_ORDERS: EmptyStateProps = {
   icon: 'search',

@@ -1,10 +1,11 @@
-import {Button} from '../../components/Button';
-import {CashRefundCard} from './components/CashRefundCard';
 import type {Order} from '@dueback/domain/api/orders';
 import {type ReactNode, useState} from 'react';
+
+import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
-import {calculateCashRefund} from './addedRefunds';
 import {useCurrentUser} from '../../hooks/sessionHooks';
+import {calculateCashRefund} from './addedRefunds';
+import {CashRefundCard} from './components/CashRefundCard';
 
 interface CashRefundPrompt {
   /** Opens the sheet if the change from `previous` to `current` refunded cash. */

@@ -1,24 +1,25 @@
-import {CancelOrderSheet} from './sheets/CancelOrderSheet';
-import {type ComponentType, type ReactNode, useState} from 'react';
-import {DamageFeeSheet} from './sheets/DamageFeeSheet';
 import type {Order} from '@dueback/domain/api/orders';
-import type {OrderActionName} from './orderActions';
-import type {OrderSheetProps} from './sheets/OrderSheetProps';
-import {ReceiptSheet} from './sheets/ReceiptSheet';
-import {RefundSheet} from './sheets/RefundSheet';
-import {SwapSheet} from '../orderChanges/SwapSheet';
-import {VoidPaymentSheet} from './sheets/VoidPaymentSheet';
-import {WriteOffSheet} from './sheets/WriteOffSheet';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useCashRefundPrompt} from './useCashRefundPrompt';
+import {type ComponentType, type ReactNode, useState} from 'react';
+
 import {useConfirm} from '../../context/ConfirmContext';
+import {useToast} from '../../context/ToastContext';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {
   useEditOrderMutation,
   useUndoHandoverMutation,
 } from '../../services/orderActionsApi';
+import {SwapSheet} from '../orderChanges/SwapSheet';
+import type {OrderActionName} from './orderActions';
+import {CancelOrderSheet} from './sheets/CancelOrderSheet';
+import {DamageFeeSheet} from './sheets/DamageFeeSheet';
+import type {OrderSheetProps} from './sheets/OrderSheetProps';
+import {ReceiptSheet} from './sheets/ReceiptSheet';
+import {RefundSheet} from './sheets/RefundSheet';
+import {VoidPaymentSheet} from './sheets/VoidPaymentSheet';
+import {WriteOffSheet} from './sheets/WriteOffSheet';
+import {useCashRefundPrompt} from './useCashRefundPrompt';
 import {useHandover} from './useHandover';
-import {useToast} from '../../context/ToastContext';
 
 const SHEET_BY_ACTION = {
   receipt: ReceiptSheet,

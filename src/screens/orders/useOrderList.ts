@@ -1,13 +1,14 @@
-import {MINUTE_MS} from '@dueback/domain/time/constants';
-import {
-  type OrderListFilter,
-  useListOrdersInfiniteQuery,
-} from '../../services/ordersApi';
 import type {OrderSummary} from '@dueback/domain/api/orders';
+import {MINUTE_MS} from '@dueback/domain/time/constants';
+
 import type {PagedQueryResult} from '../../components/PagedList';
 import {selectCachedFirstPage} from '../../features/orderCacheSlice';
 import {useActiveLocation} from '../../hooks/sessionHooks';
 import {useAppSelector} from '../../hooks/storeHooks';
+import {
+  type OrderListFilter,
+  useListOrdersInfiniteQuery,
+} from '../../services/ordersApi';
 
 /** An order becomes overdue by the clock alone, which raises no event. */
 export const OVERDUE_POLLING_OPTIONS = {

@@ -1,11 +1,12 @@
-import {MINUTE_MS} from '@dueback/domain/time/constants';
-import {ORDER_TABS} from '@dueback/domain/orders/listing';
 import type {OrderStatusFilter} from '@dueback/domain/api/orders';
-import {ordersApi} from '../../services/ordersApi';
-import {useAppDispatch} from '../../hooks/storeHooks';
+import {ORDER_TABS} from '@dueback/domain/orders/listing';
+import {MINUTE_MS} from '@dueback/domain/time/constants';
 import {useEffect} from 'react';
-import {useIsOffline} from '../../hooks/useIsOffline';
+
 import {useOptionalActiveLocation} from '../../hooks/sessionHooks';
+import {useAppDispatch} from '../../hooks/storeHooks';
+import {useIsOffline} from '../../hooks/useIsOffline';
+import {ordersApi} from '../../services/ordersApi';
 
 const PREFETCH_INTERVAL_MS = 5 * MINUTE_MS;
 const MAX_CACHE_AGE_SECONDS = 60;

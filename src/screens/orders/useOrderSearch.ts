@@ -1,15 +1,16 @@
-import {useFindOrderByNumber} from '../../components/scanning/useFindOrderByNumber';
 import type {Item} from '@dueback/domain/api/catalogue';
-import type {OrderListFilter} from '../../services/ordersApi';
 import type {OrderSummary} from '@dueback/domain/api/orders';
+import {useState} from 'react';
+
 import {
   findItemBySku,
   parseReceiptBarcode,
 } from '../../components/scanning/scannedCode';
+import {useFindOrderByNumber} from '../../components/scanning/useFindOrderByNumber';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCatalogue} from '../../hooks/useCatalogue';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
-import {useState} from 'react';
+import type {OrderListFilter} from '../../services/ordersApi';
 
 export interface OrderSearch {
   text: string;

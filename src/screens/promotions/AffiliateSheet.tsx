@@ -1,6 +1,6 @@
 import {
-  createAffiliateSchema,
   type Affiliate,
+  createAffiliateSchema,
 } from '@dueback/domain/api/promotions';
 import type {ReactElement} from 'react';
 

@@ -1,4 +1,4 @@
-import {createCouponSchema, type Coupon} from '@dueback/domain/api/promotions';
+import {type Coupon, createCouponSchema} from '@dueback/domain/api/promotions';
 import type {ReactElement} from 'react';
 
 import {DateTimeField} from '../../components/form/DateTimeField';

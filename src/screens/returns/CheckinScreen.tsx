@@ -1,17 +1,18 @@
-import {CheckinForm} from './components/CheckinForm';
-import {EmptyState} from '../../components/EmptyState';
 import type {Order} from '@dueback/domain/api/orders';
-import {OrderChangeResult} from '../orderChanges/components/OrderChangeResult';
-import {QueryState} from '../../components/QueryState';
-import {type ReactElement, useState} from 'react';
-import type {RootScreenProps} from '../../navigation/routes';
-import {Screen} from '../../components/Screen';
+import {sumBy} from '@dueback/domain/collections';
 import {describeLines, getOutstandingQty} from '@dueback/domain/orders/lines';
 import {isActionAllowed} from '@dueback/domain/orders/status';
-import {listOutstandingLines} from './returnCounts';
-import {sumBy} from '@dueback/domain/collections';
+import {type ReactElement, useState} from 'react';
+
+import {EmptyState} from '../../components/EmptyState';
+import {QueryState} from '../../components/QueryState';
+import {Screen} from '../../components/Screen';
+import type {RootScreenProps} from '../../navigation/routes';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useGetOrderQuery} from '../../services/ordersApi';
+import {OrderChangeResult} from '../orderChanges/components/OrderChangeResult';
+import {CheckinForm} from './components/CheckinForm';
+import {listOutstandingLines} from './returnCounts';
 
 function describeOutcome(order: Order): string {
   const remainingLines = listOutstandingLines(order).map(line => ({

@@ -1,21 +1,22 @@
+import type {OrderSummary} from '@dueback/domain/api/orders';
+import {isActionAllowed} from '@dueback/domain/orders/status';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+
 import {Button} from '../../components/Button';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
 import {Column, Row} from '../../components/Stack';
+import {useResponsive} from '../../hooks/useResponsive';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {OrderRow} from '../orders/components/OrderRow';
+import {OrderSearchField} from '../orders/components/OrderSearchField';
 import {
   EMPTY_STATE_BY_FILTER,
   NO_MATCHING_ORDERS,
 } from '../orders/orderEmptyStates';
-import {OrderRow} from '../orders/components/OrderRow';
-import {OrderSearchField} from '../orders/components/OrderSearchField';
-import type {OrderSummary} from '@dueback/domain/api/orders';
-import {PagedList} from '../../components/PagedList';
-import type {ReactElement} from 'react';
-import {Screen} from '../../components/Screen';
-import {StyleSheet} from 'react-native';
-import {isActionAllowed} from '@dueback/domain/orders/status';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useOrderList} from '../orders/useOrderList';
 import {useOrderSearch} from '../orders/useOrderSearch';
-import {useResponsive} from '../../hooks/useResponsive';
 
 export function ReturnsScreen(): ReactElement {
   const navigation = useAppNavigation();

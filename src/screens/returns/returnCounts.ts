@@ -1,13 +1,14 @@
 import type {CheckinInput} from '@dueback/domain/api/orderInputs';
-import {LABEL_BY_CONDITION} from '@dueback/domain/orders/labels';
-import type {Option} from '../../components/options';
 import type {Order} from '@dueback/domain/api/orders';
+import {LABEL_BY_CONDITION} from '@dueback/domain/orders/labels';
+import {getOutstandingQty} from '@dueback/domain/orders/lines';
 import {
   type OrderLine,
   RETURN_CONDITIONS,
   type ReturnCondition,
 } from '@dueback/domain/orders/types';
-import {getOutstandingQty} from '@dueback/domain/orders/lines';
+
+import type {Option} from '../../components/options';
 
 /** The units of one line that come back, by condition. The rest stay out. */
 export type ReturnCounts = Record<ReturnCondition, number>;

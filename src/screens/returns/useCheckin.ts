@@ -1,22 +1,23 @@
-import {calculateGrossAmount} from '@dueback/domain/pricing/totals';
-import {type AsyncAction, useAsyncAction} from '../../hooks/useAsyncAction';
-import type {CheckinPreview} from '@dueback/domain/orders/checkin';
-import {
-  NO_RETURNS,
-  type ReturnCounts,
-  buildCheckinLines,
-  listOutstandingLines,
-} from './returnCounts';
-import {OVERDUE_POLLING_OPTIONS} from '../orders/useOrderList';
 import type {Order} from '@dueback/domain/api/orders';
-import type {QueryStatus} from '../../components/QueryState';
-import {getErrorMessage} from '../../services/requestError';
+import type {CheckinPreview} from '@dueback/domain/orders/checkin';
 import {getOutstandingQty} from '@dueback/domain/orders/lines';
+import {calculateGrossAmount} from '@dueback/domain/pricing/totals';
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useState} from 'react';
+
+import {useUnsavedChangesGuard} from '../../components/form/useDiscardConfirmation';
+import type {QueryStatus} from '../../components/QueryState';
+import {type AsyncAction, useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCheckInOrderMutation} from '../../services/orderActionsApi';
 import {usePreviewCheckinQuery} from '../../services/ordersApi';
-import {useState} from 'react';
-import {useUnsavedChangesGuard} from '../../components/form/useDiscardConfirmation';
-import {skipToken} from '@reduxjs/toolkit/query';
+import {getErrorMessage} from '../../services/requestError';
+import {OVERDUE_POLLING_OPTIONS} from '../orders/useOrderList';
+import {
+  buildCheckinLines,
+  listOutstandingLines,
+  NO_RETURNS,
+  type ReturnCounts,
+} from './returnCounts';
 
 interface CheckinValues {
   countsByLineId: Record<string, ReturnCounts>;

@@ -3,9 +3,9 @@ import {beforeEach, describe, expect, it} from 'vitest';
 
 import {connectOrderStream} from '../../../../dev/orderStreamClient';
 import {
+  createDowntime,
   createStockedLocation,
   setUnits,
-  createDowntime,
 } from '../../../../test/api/planningFixture';
 import {createStore} from '../../../../test/api/storeFixture';
 import {createStorefront} from '../../../../test/api/storefrontFixture';

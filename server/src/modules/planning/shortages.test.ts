@@ -2,9 +2,9 @@ import {HOUR_MS} from '@dueback/domain/time/constants';
 import {beforeEach, describe, expect, it} from 'vitest';
 
 import {
+  createDowntime,
   createStockedLocation,
   setUnits,
-  createDowntime,
 } from '../../../../test/api/planningFixture';
 import {createStore} from '../../../../test/api/storeFixture';
 import {createStorefront} from '../../../../test/api/storefrontFixture';

@@ -1,8 +1,8 @@
 import type {Page} from '@dueback/domain/api/pagination';
 import {
-  type NewCouponInput,
-  createCouponSchema,
   type Coupon,
+  createCouponSchema,
+  type NewCouponInput,
   type PromotionListQuery,
   type UpdateCouponInput,
   type WithResults,

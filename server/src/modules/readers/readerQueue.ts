@@ -6,11 +6,11 @@ import type {OrderRecord, Tender} from '@dueback/domain/orders/types';
 
 import type {BusinessContext} from '../../context';
 import {enqueueJob} from '../../jobs/jobRepository';
+import {getBusiness} from '../businesses/businessRepository';
 import {
   getTerminalAccount,
   listTerminalAccounts,
 } from '../merchantAccount/terminalAccountRepository';
-import {getBusiness} from '../businesses/businessRepository';
 import {
   getOperation,
   insertOperation,

@@ -1,9 +1,10 @@
-import {Card} from '../../../components/Card';
-import {CustomerPickerSheet} from '../../customers/components/CustomerPickerSheet';
-import {Field} from '../../../components/form/Field';
-import type {OrderEdit} from '../useOrderEdit';
-import {PickerButton} from '../../../components/form/PickerButton';
 import {type ReactElement, useState} from 'react';
+
+import {Card} from '../../../components/Card';
+import {Field} from '../../../components/form/Field';
+import {PickerButton} from '../../../components/form/PickerButton';
+import {CustomerPickerSheet} from '../../customers/components/CustomerPickerSheet';
+import type {OrderEdit} from '../useOrderEdit';
 
 export function EditCustomerCard({
   edit: {values, changeValues},

@@ -1,14 +1,15 @@
+import type {Item} from '@dueback/domain/api/catalogue';
+import {type ReactElement, useState} from 'react';
+
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {CatalogueItemImage} from '../../../components/CatalogueItemImage';
-import type {Item} from '@dueback/domain/api/catalogue';
 import {ItemPickerSheet} from '../../../components/ItemPickerSheet';
 import {ListRow} from '../../../components/ListRow';
-import type {OrderEdit} from '../useOrderEdit';
 import {QuantityStepper} from '../../../components/QuantityStepper';
-import {type ReactElement, useState} from 'react';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
+import type {OrderEdit} from '../useOrderEdit';
 
 export function EditLinesCard({
   edit: {values, changeValues, editedOrder},

@@ -1,19 +1,20 @@
+import type {Order} from '@dueback/domain/api/orders';
+import type {ReactElement} from 'react';
+
 import {AmountRow} from '../../../components/AmountRow';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {Notice} from '../../../components/Notice';
+import {Text} from '../../../components/Text';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsOffline} from '../../../hooks/useIsOffline';
+import {OrderLines} from '../../orders/components/OrderLines';
+import {useOrderEdit} from '../useOrderEdit';
 import {EditCustomerCard} from './EditCustomerCard';
 import {EditLinesCard} from './EditLinesCard';
 import {EditPeriodCard} from './EditPeriodCard';
 import {EditSummary} from './EditSummary';
-import {Notice} from '../../../components/Notice';
-import type {Order} from '@dueback/domain/api/orders';
 import {OrderChangeLayout} from './OrderChangeLayout';
-import {OrderLines} from '../../orders/components/OrderLines';
-import type {ReactElement} from 'react';
-import {Text} from '../../../components/Text';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {useIsOffline} from '../../../hooks/useIsOffline';
-import {useOrderEdit} from '../useOrderEdit';
 
 interface EditOrderFormProps {
   baseOrder: Order;

@@ -1,18 +1,19 @@
-import {Card} from '../../../components/Card';
-import {Chip} from '../../../components/Chip';
 import {DAYS_PER_WEEK} from '@dueback/domain/time/constants';
-import {FieldRow} from '../../../components/form/FieldRow';
-import {InstantInput} from './InstantInput';
-import type {OrderEdit} from '../useOrderEdit';
-import {getEpochMs} from '@dueback/domain/time/zones';
-import type {ReactElement} from 'react';
 import {
-  type RentalDuration,
   addRentalDuration,
   calculateRentalDuration,
+  type RentalDuration,
 } from '@dueback/domain/time/rentalPeriod';
+import {getEpochMs} from '@dueback/domain/time/zones';
+import type {ReactElement} from 'react';
+
+import {Card} from '../../../components/Card';
+import {Chip} from '../../../components/Chip';
+import {FieldRow} from '../../../components/form/FieldRow';
 import {Row} from '../../../components/Stack';
 import {useFormatters} from '../../../hooks/useFormatters';
+import type {OrderEdit} from '../useOrderEdit';
+import {InstantInput} from './InstantInput';
 
 const EXTENSION_PRESETS: {label: string; duration: RentalDuration}[] = [
   {label: '+1 hour', duration: {days: 0, hours: 1}},

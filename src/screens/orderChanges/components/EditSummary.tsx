@@ -1,17 +1,18 @@
-import {AmountRow} from '../../../components/AmountRow';
-import {Column} from '../../../components/Stack';
-import {Divider} from '../../../components/Divider';
 import type {Order} from '@dueback/domain/api/orders';
+import {calculateOrderBalance} from '@dueback/domain/orders/balance';
+import {describeTenderMethod} from '@dueback/domain/orders/labels';
 import type {OrderRecord} from '@dueback/domain/orders/types';
+import {formatRentalDuration} from '@dueback/domain/time/format';
+import {calculateRentalDuration} from '@dueback/domain/time/rentalPeriod';
 import type {ReactElement} from 'react';
+
+import {AmountRow} from '../../../components/AmountRow';
+import {Divider} from '../../../components/Divider';
+import {Column} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {TotalsSummary} from '../../../components/TotalsSummary';
-import {calculateOrderBalance} from '@dueback/domain/orders/balance';
-import {calculateRentalDuration} from '@dueback/domain/time/rentalPeriod';
-import {describeTenderMethod} from '@dueback/domain/orders/labels';
-import {formatRentalDuration} from '@dueback/domain/time/format';
-import {listAddedRefunds} from '../../orders/addedRefunds';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {listAddedRefunds} from '../../orders/addedRefunds';
 
 interface EditSummaryProps {
   baseOrder: Order;

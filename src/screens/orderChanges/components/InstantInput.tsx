@@ -1,6 +1,7 @@
+import {type ReactElement, useState} from 'react';
+
 import {Field} from '../../../components/form/Field';
 import {PickerButton} from '../../../components/form/PickerButton';
-import {type ReactElement, useState} from 'react';
 import {ZonedDateTimePicker} from '../../../components/ZonedDateTimePicker';
 import {useFormatters} from '../../../hooks/useFormatters';
 

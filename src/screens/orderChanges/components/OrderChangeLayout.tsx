@@ -1,11 +1,12 @@
-import {Card, Panel} from '../../../components/Card';
-import {Column, Row} from '../../../components/Stack';
 import type {Order} from '@dueback/domain/api/orders';
-import {OrderHeader} from '../../orders/components/OrderHeader';
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {spacing} from '../../../theme/theme';
+
+import {Card, Panel} from '../../../components/Card';
+import {Column, Row} from '../../../components/Stack';
 import {useResponsive} from '../../../hooks/useResponsive';
+import {spacing} from '../../../theme/theme';
+import {OrderHeader} from '../../orders/components/OrderHeader';
 
 interface OrderChangeLayoutProps extends PropsWithChildren {
   order: Order;

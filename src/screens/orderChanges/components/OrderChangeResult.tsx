@@ -1,21 +1,22 @@
-import {UnknownOutcomeNotice} from '../../merchantAccount/UnknownOutcomeNotice';
-import {Button} from '../../../components/Button';
-import {CashRefundCard} from '../../orders/components/CashRefundCard';
-import {Column} from '../../../components/Stack';
-import {IconAvatar} from '../../../components/Avatar';
-import {Notice} from '../../../components/Notice';
 import type {Order} from '@dueback/domain/api/orders';
-import {type ReactElement, useState} from 'react';
-import {RefundProgress} from '../../orders/components/RefundProgress';
-import {ScrollView, StyleSheet} from 'react-native';
-import {Text} from '../../../components/Text';
-import {calculateCashRefund, listAddedRefunds} from '../../orders/addedRefunds';
 import {describeTenderMethod} from '@dueback/domain/orders/labels';
-import {getAmountOwed} from '../../orders/orderBadges';
-import {spacing} from '../../../theme/theme';
-import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {type ReactElement, useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+
+import {IconAvatar} from '../../../components/Avatar';
+import {Button} from '../../../components/Button';
+import {Notice} from '../../../components/Notice';
+import {Column} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
 import {useCurrentUser} from '../../../hooks/sessionHooks';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {spacing} from '../../../theme/theme';
+import {UnknownOutcomeNotice} from '../../merchantAccount/UnknownOutcomeNotice';
+import {calculateCashRefund, listAddedRefunds} from '../../orders/addedRefunds';
+import {CashRefundCard} from '../../orders/components/CashRefundCard';
+import {RefundProgress} from '../../orders/components/RefundProgress';
+import {getAmountOwed} from '../../orders/orderBadges';
 import {ReceiptActions} from '../../receipt/components/ReceiptActions';
 
 interface OrderChangeResultProps {

@@ -1,10 +1,11 @@
+import type {ReactElement} from 'react';
+
 import {DisplayAmount} from '../../../components/DisplayAmount';
 import {Column} from '../../../components/Stack';
-import type {ReactElement} from 'react';
 import {Text} from '../../../components/Text';
+import {useFormatters} from '../../../hooks/useFormatters';
 import {createStyleHook} from '../../../theme/createStyleHook';
 import {radii, spacing} from '../../../theme/theme';
-import {useFormatters} from '../../../hooks/useFormatters';
 
 export function CashRefundCard({amount}: {amount: number}): ReactElement {
   const styles = useStyles();

@@ -1,16 +1,17 @@
-import {Button} from '../../../components/Button';
-import {IconButton} from '../../../components/IconButton';
 import type {Order} from '@dueback/domain/api/orders';
 import {type ReactElement, useState} from 'react';
-import {Row} from '../../../components/Stack';
+
+import {Button} from '../../../components/Button';
+import {IconButton} from '../../../components/IconButton';
 import {SelectSheet} from '../../../components/SelectSheet';
-import {getOrderActions} from '../orderActions';
+import {Row} from '../../../components/Stack';
 import {useCurrentUser} from '../../../hooks/sessionHooks';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useIsOffline} from '../../../hooks/useIsOffline';
 import {useNow} from '../../../hooks/useNow';
-import {useOrderActions} from '../useOrderActions';
 import {useResponsive} from '../../../hooks/useResponsive';
+import {getOrderActions} from '../orderActions';
+import {useOrderActions} from '../useOrderActions';
 
 /** Below this window width, the detail pane beside the list is about as narrow as a phone. */
 const MIN_WIDTH_FOR_FULL_PANE = 1240;

@@ -1,8 +1,21 @@
-import {Column, Row} from '../../../components/Stack';
+import type {Order} from '@dueback/domain/api/orders';
+import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+
 import {Divider} from '../../../components/Divider';
 import {Notice} from '../../../components/Notice';
-import type {Order} from '@dueback/domain/api/orders';
+import {QueryState} from '../../../components/QueryState';
+import {Column, Row} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
 import {TimezoneContext} from '../../../context/TimezoneContext';
+import {selectCachedOrder} from '../../../features/orderCacheSlice';
+import {useActiveLocation, useLocationById} from '../../../hooks/sessionHooks';
+import {useAppSelector} from '../../../hooks/storeHooks';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsOffline} from '../../../hooks/useIsOffline';
+import {useGetOrderQuery} from '../../../services/ordersApi';
+import {isConnectionError} from '../../../services/requestError';
+import {spacing} from '../../../theme/theme';
 import {OrderActionBar} from './OrderActionBar';
 import {OrderBadges} from './OrderBadges';
 import {OrderHeader} from './OrderHeader';
@@ -11,18 +24,6 @@ import {OrderLines} from './OrderLines';
 import {OrderNoteButton} from './OrderNoteButton';
 import {OrderNotices} from './OrderNotices';
 import {OrderPayments} from './OrderPayments';
-import {QueryState} from '../../../components/QueryState';
-import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
-import {Text} from '../../../components/Text';
-import {isConnectionError} from '../../../services/requestError';
-import {selectCachedOrder} from '../../../features/orderCacheSlice';
-import {spacing} from '../../../theme/theme';
-import {useActiveLocation, useLocationById} from '../../../hooks/sessionHooks';
-import {useAppSelector} from '../../../hooks/storeHooks';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {useGetOrderQuery} from '../../../services/ordersApi';
-import {useIsOffline} from '../../../hooks/useIsOffline';
 
 function OrderOverview({order}: {order: Order}): ReactElement {
   const {formatDateTime} = useFormatters();

@@ -1,11 +1,12 @@
-import {useContactActions} from '../../../hooks/useContactActions';
-import {useResponsive} from '../../../hooks/useResponsive';
-import {Column, Row} from '../../../components/Stack';
-import {IconAvatar, InitialsAvatar} from '../../../components/Avatar';
-import {IconButton} from '../../../components/IconButton';
 import type {Order} from '@dueback/domain/api/orders';
 import type {PropsWithChildren, ReactElement} from 'react';
+
+import {IconAvatar, InitialsAvatar} from '../../../components/Avatar';
+import {IconButton} from '../../../components/IconButton';
+import {Column, Row} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
+import {useContactActions} from '../../../hooks/useContactActions';
+import {useResponsive} from '../../../hooks/useResponsive';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 
 /** `children` are further icon buttons. */

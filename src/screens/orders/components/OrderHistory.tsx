@@ -1,13 +1,14 @@
-import {Column, Row} from '../../../components/Stack';
-import type {HistoryEntry} from '@dueback/domain/orders/types';
-import {Icon} from '../../../components/Icon';
-import {LABEL_BY_HISTORY_TYPE} from '@dueback/domain/orders/labels';
 import type {Order} from '@dueback/domain/api/orders';
+import {LABEL_BY_HISTORY_TYPE} from '@dueback/domain/orders/labels';
+import type {HistoryEntry} from '@dueback/domain/orders/types';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+
+import {Icon} from '../../../components/Icon';
+import {Column, Row} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import {spacing} from '../../../theme/theme';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {spacing} from '../../../theme/theme';
 
 function HistoryRow({entry}: {entry: HistoryEntry}): ReactElement {
   const {formatDateTime, formatMoney} = useFormatters();

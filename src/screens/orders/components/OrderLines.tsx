@@ -1,20 +1,21 @@
-import {CatalogueItemImage} from '../../../components/CatalogueItemImage';
-import {Column} from '../../../components/Stack';
-import {ListRow} from '../../../components/ListRow';
+import {groupBy, sumBy} from '@dueback/domain/collections';
+import {describeLines} from '@dueback/domain/orders/lines';
 import type {
   OrderLine,
   OrderRecord,
   ReturnCondition,
 } from '@dueback/domain/orders/types';
-import type {ReactElement} from 'react';
-import {
-  type RentalDuration,
-  calculateRentalDuration,
-} from '@dueback/domain/time/rentalPeriod';
-import {Text} from '../../../components/Text';
-import {describeLines} from '@dueback/domain/orders/lines';
 import {describeUnitPrice} from '@dueback/domain/pricing/unitPrice';
-import {groupBy, sumBy} from '@dueback/domain/collections';
+import {
+  calculateRentalDuration,
+  type RentalDuration,
+} from '@dueback/domain/time/rentalPeriod';
+import type {ReactElement} from 'react';
+
+import {CatalogueItemImage} from '../../../components/CatalogueItemImage';
+import {ListRow} from '../../../components/ListRow';
+import {Column} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
 
 const RETURN_LABEL_BY_CONDITION: Record<ReturnCondition, string> = {

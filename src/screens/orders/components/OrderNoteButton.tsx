@@ -1,8 +1,9 @@
-import {IconButton} from '../../../components/IconButton';
-import {NotesSheet} from '../sheets/NotesSheet';
 import type {Order} from '@dueback/domain/api/orders';
 import {type ReactElement, useState} from 'react';
+
+import {IconButton} from '../../../components/IconButton';
 import {useIsOffline} from '../../../hooks/useIsOffline';
+import {NotesSheet} from '../sheets/NotesSheet';
 
 export function OrderNoteButton({order}: {order: Order}): ReactElement {
   const isOffline = useIsOffline();

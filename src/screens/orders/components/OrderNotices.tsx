@@ -1,10 +1,11 @@
-import {UnknownOutcomeNotice} from '../../merchantAccount/UnknownOutcomeNotice';
-import {Notice} from '../../../components/Notice';
 import type {Order} from '@dueback/domain/api/orders';
+import {findPendingPaymentTender} from '@dueback/domain/orders/status';
 import type {ReactElement} from 'react';
+
+import {Notice} from '../../../components/Notice';
+import {UnknownOutcomeNotice} from '../../merchantAccount/UnknownOutcomeNotice';
 import {ShortageNotices} from '../../shortages/ShortageNotices';
 import {RefundProgress} from './RefundProgress';
-import {findPendingPaymentTender} from '@dueback/domain/orders/status';
 
 export function OrderNotices({order}: {order: Order}): ReactElement {
   return (

@@ -1,18 +1,19 @@
-import type {Adjustment, Tender} from '@dueback/domain/orders/types';
-import {AmountRow} from '../../../components/AmountRow';
-import {Column} from '../../../components/Stack';
-import {Divider} from '../../../components/Divider';
-import {
-  LABEL_BY_ADJUSTMENT_KIND,
-  describeTender,
-} from '@dueback/domain/orders/labels';
 import type {Order} from '@dueback/domain/api/orders';
+import {
+  describeTender,
+  LABEL_BY_ADJUSTMENT_KIND,
+} from '@dueback/domain/orders/labels';
+import {isOutgoingTender} from '@dueback/domain/orders/tenders';
+import type {Adjustment, Tender} from '@dueback/domain/orders/types';
 import type {ReactElement} from 'react';
+
+import {AmountRow} from '../../../components/AmountRow';
+import {Divider} from '../../../components/Divider';
+import {Column} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {TotalsSummary} from '../../../components/TotalsSummary';
-import {getAmountOwed} from '../orderBadges';
-import {isOutgoingTender} from '@dueback/domain/orders/tenders';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {getAmountOwed} from '../orderBadges';
 
 function TenderRow({tender}: {tender: Tender}): ReactElement {
   const {formatMoney} = useFormatters();

@@ -1,10 +1,11 @@
-import {KeyboardScanner} from '../../../components/scanning/KeyboardScanner';
-import {Column} from '../../../components/Stack';
-import {Notice} from '../../../components/Notice';
-import type {OrderSearch} from '../useOrderSearch';
 import type {ReactElement} from 'react';
+
+import {Notice} from '../../../components/Notice';
+import {KeyboardScanner} from '../../../components/scanning/KeyboardScanner';
 import {ScanButton} from '../../../components/scanning/ScanButton';
 import {SearchField} from '../../../components/SearchField';
+import {Column} from '../../../components/Stack';
+import type {OrderSearch} from '../useOrderSearch';
 
 export function OrderSearchField({
   search,

@@ -1,10 +1,11 @@
-import {ChipRow} from '../../../components/Chip';
-import {ORDER_TABS} from '@dueback/domain/orders/listing';
-import {OVERDUE_POLLING_OPTIONS} from '../useOrderList';
 import type {OrderStatusFilter} from '@dueback/domain/api/orders';
+import {ORDER_TABS} from '@dueback/domain/orders/listing';
 import type {ReactElement} from 'react';
+
+import {ChipRow} from '../../../components/Chip';
 import {useActiveLocation} from '../../../hooks/sessionHooks';
 import {useGetOrderCountsQuery} from '../../../services/ordersApi';
+import {OVERDUE_POLLING_OPTIONS} from '../useOrderList';
 
 const LABEL_BY_FILTER: Record<OrderStatusFilter, string> = {
   upcoming: 'Upcoming',

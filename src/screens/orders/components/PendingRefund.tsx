@@ -1,16 +1,17 @@
+import type {Order} from '@dueback/domain/api/orders';
+import {describeTenderMethod} from '@dueback/domain/orders/labels';
+import type {Tender} from '@dueback/domain/orders/types';
+import type {ReactElement} from 'react';
+
 import {Card} from '../../../components/Card';
 import {Notice} from '../../../components/Notice';
-import type {Order} from '@dueback/domain/api/orders';
-import type {ReactElement} from 'react';
-import {StandaloneTenderForm} from '../../checkout/components/StandaloneTenderForm';
-import type {Tender} from '@dueback/domain/orders/types';
-import {describeTenderMethod} from '@dueback/domain/orders/labels';
-import {getTenderPaymentId} from '../../checkout/paymentTenders';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
-import {useCompletePaymentMutation} from '../../../services/paymentsApi';
 import {useConfirm} from '../../../context/ConfirmContext';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useGetOrderQuery} from '../../../services/ordersApi';
+import {useCompletePaymentMutation} from '../../../services/paymentsApi';
+import {StandaloneTenderForm} from '../../checkout/components/StandaloneTenderForm';
+import {getTenderPaymentId} from '../../checkout/paymentTenders';
 
 const POLLING_INTERVAL_MS = 2000;
 

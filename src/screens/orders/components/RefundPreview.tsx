@@ -1,9 +1,10 @@
-import {AmountRow} from '../../../components/AmountRow';
-import {Card} from '../../../components/Card';
+import {describeTenderMethod} from '@dueback/domain/orders/labels';
 import type {OrderRecord} from '@dueback/domain/orders/types';
 import type {ReactElement} from 'react';
+
+import {AmountRow} from '../../../components/AmountRow';
+import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
-import {describeTenderMethod} from '@dueback/domain/orders/labels';
 import {listAddedRefunds} from '../addedRefunds';
 
 interface RefundPreviewProps {

@@ -1,18 +1,19 @@
-import {Button} from '../../../components/Button';
-import {Column, Row} from '../../../components/Stack';
-import {Notice} from '../../../components/Notice';
 import type {Order} from '@dueback/domain/api/orders';
-import {PendingRefund} from './PendingRefund';
-import {type ReactElement, useState} from 'react';
-import {RepaymentSheet} from '../sheets/RepaymentSheet';
-import {Text} from '../../../components/Text';
 import {refundMoneyOwed} from '@dueback/domain/orders/refunds';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
-import {useCashRefundPrompt} from '../useCashRefundPrompt';
-import {useFormatters} from '../../../hooks/useFormatters';
+import {type ReactElement, useState} from 'react';
+
+import {Button} from '../../../components/Button';
+import {Notice} from '../../../components/Notice';
+import {Column, Row} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
 import {useIsAdmin} from '../../../hooks/sessionHooks';
-import {useOrderPreview} from '../useOrderPreview';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useFormatters} from '../../../hooks/useFormatters';
 import {useRefundMoneyOwedMutation} from '../../../services/orderActionsApi';
+import {RepaymentSheet} from '../sheets/RepaymentSheet';
+import {useCashRefundPrompt} from '../useCashRefundPrompt';
+import {useOrderPreview} from '../useOrderPreview';
+import {PendingRefund} from './PendingRefund';
 
 interface RefundDueProps {
   order: Order;

@@ -1,18 +1,19 @@
-import {FormSheet} from '../../../components/form/FormSheet';
-import {MoneyField} from '../../../components/form/NumberField';
-import type {OrderSheetProps} from './OrderSheetProps';
-import type {ReactElement} from 'react';
-import {RefundPreview} from '../components/RefundPreview';
-import {TextField} from '../../../components/form/TextField';
+import {cancelOrderSchema} from '@dueback/domain/api/orderInputs';
 import {calculateRentPaid} from '@dueback/domain/orders/balance';
 import {cancelOrder} from '@dueback/domain/orders/cancellation';
-import {cancelOrderSchema} from '@dueback/domain/api/orderInputs';
-import {useApiForm} from '../../../components/form/useApiForm';
-import {useCancelOrderMutation} from '../../../services/orderActionsApi';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {useOrderPreview} from '../useOrderPreview';
-import {useToast} from '../../../context/ToastContext';
+import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
+
+import {FormSheet} from '../../../components/form/FormSheet';
+import {MoneyField} from '../../../components/form/NumberField';
+import {TextField} from '../../../components/form/TextField';
+import {useApiForm} from '../../../components/form/useApiForm';
+import {useToast} from '../../../context/ToastContext';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useCancelOrderMutation} from '../../../services/orderActionsApi';
+import {RefundPreview} from '../components/RefundPreview';
+import {useOrderPreview} from '../useOrderPreview';
+import type {OrderSheetProps} from './OrderSheetProps';
 
 export function CancelOrderSheet({
   order,

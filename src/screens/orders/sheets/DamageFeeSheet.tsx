@@ -1,12 +1,13 @@
+import {damageFeeSchema} from '@dueback/domain/api/orderInputs';
+import type {ReactElement} from 'react';
+
 import {FormSheet} from '../../../components/form/FormSheet';
 import {MoneyField} from '../../../components/form/NumberField';
-import type {OrderSheetProps} from './OrderSheetProps';
-import type {ReactElement} from 'react';
 import {TextField} from '../../../components/form/TextField';
-import {damageFeeSchema} from '@dueback/domain/api/orderInputs';
-import {useAddDamageFeeMutation} from '../../../services/orderActionsApi';
 import {useApiForm} from '../../../components/form/useApiForm';
 import {useToast} from '../../../context/ToastContext';
+import {useAddDamageFeeMutation} from '../../../services/orderActionsApi';
+import type {OrderSheetProps} from './OrderSheetProps';
 
 export function DamageFeeSheet({
   order,

@@ -1,10 +1,11 @@
-import {FormSheet} from '../../../components/form/FormSheet';
-import type {OrderSheetProps} from './OrderSheetProps';
-import type {ReactElement} from 'react';
-import {TextField} from '../../../components/form/TextField';
 import {orderNotesSchema} from '@dueback/domain/api/orderInputs';
+import type {ReactElement} from 'react';
+
+import {FormSheet} from '../../../components/form/FormSheet';
+import {TextField} from '../../../components/form/TextField';
 import {useApiForm} from '../../../components/form/useApiForm';
 import {useSetOrderNotesMutation} from '../../../services/orderActionsApi';
+import type {OrderSheetProps} from './OrderSheetProps';
 
 export function NotesSheet({
   order,

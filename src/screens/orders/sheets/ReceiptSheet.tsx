@@ -1,8 +1,9 @@
-import {AgreementActions} from '../../agreement/components/AgreementActions';
-import type {OrderSheetProps} from './OrderSheetProps';
 import type {ReactElement} from 'react';
-import {ReceiptActions} from '../../receipt/components/ReceiptActions';
+
 import {Sheet} from '../../../components/Sheet';
+import {AgreementActions} from '../../agreement/components/AgreementActions';
+import {ReceiptActions} from '../../receipt/components/ReceiptActions';
+import type {OrderSheetProps} from './OrderSheetProps';
 
 export function ReceiptSheet({order, onClose}: OrderSheetProps): ReactElement {
   return (

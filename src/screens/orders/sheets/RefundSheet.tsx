@@ -1,23 +1,24 @@
-import {CatalogueItemImage} from '../../../components/CatalogueItemImage';
-import {FormSheet} from '../../../components/form/FormSheet';
-import {ListRow} from '../../../components/ListRow';
-import {MoneyField} from '../../../components/form/NumberField';
-import type {Option} from '../../../components/options';
-import type {OrderSheetProps} from './OrderSheetProps';
-import {QuantityStepper} from '../../../components/QuantityStepper';
-import type {ReactElement} from 'react';
-import {RefundPreview} from '../components/RefundPreview';
-import {SegmentedControl} from '../../../components/SegmentedControl';
-import {TextField} from '../../../components/form/TextField';
+import {refundSchema} from '@dueback/domain/api/orderInputs';
 import {calculateMaxRefund, refundOrder} from '@dueback/domain/orders/refunds';
 import {isActionAllowed} from '@dueback/domain/orders/status';
-import {refundSchema} from '@dueback/domain/api/orderInputs';
-import {useApiForm} from '../../../components/form/useApiForm';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {useOrderPreview} from '../useOrderPreview';
-import {useRefundOrderMutation} from '../../../services/orderActionsApi';
+import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {z} from 'zod';
+
+import {CatalogueItemImage} from '../../../components/CatalogueItemImage';
+import {FormSheet} from '../../../components/form/FormSheet';
+import {MoneyField} from '../../../components/form/NumberField';
+import {TextField} from '../../../components/form/TextField';
+import {useApiForm} from '../../../components/form/useApiForm';
+import {ListRow} from '../../../components/ListRow';
+import type {Option} from '../../../components/options';
+import {QuantityStepper} from '../../../components/QuantityStepper';
+import {SegmentedControl} from '../../../components/SegmentedControl';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useRefundOrderMutation} from '../../../services/orderActionsApi';
+import {RefundPreview} from '../components/RefundPreview';
+import {useOrderPreview} from '../useOrderPreview';
+import type {OrderSheetProps} from './OrderSheetProps';
 
 interface RefundValues {
   mode: 'lines' | 'amount';

@@ -1,16 +1,17 @@
-import {AmountRow} from '../../../components/AmountRow';
-import {FormSheet} from '../../../components/form/FormSheet';
-import type {Option} from '../../../components/options';
-import type {OrderSheetProps} from './OrderSheetProps';
-import type {ReactElement} from 'react';
 import {
   type RepaymentInput,
   repaymentSchema,
 } from '@dueback/domain/api/orderInputs';
+import type {ReactElement} from 'react';
+
+import {AmountRow} from '../../../components/AmountRow';
 import {SegmentedField} from '../../../components/form/ChoiceFields';
+import {FormSheet} from '../../../components/form/FormSheet';
 import {TextField} from '../../../components/form/TextField';
 import {useApiForm} from '../../../components/form/useApiForm';
+import type {Option} from '../../../components/options';
 import {useRecordRepaymentMutation} from '../../../services/orderActionsApi';
+import type {OrderSheetProps} from './OrderSheetProps';
 
 const METHOD_OPTIONS: Option<RepaymentInput['method']>[] = [
   {value: 'external', label: 'Transfer or other'},

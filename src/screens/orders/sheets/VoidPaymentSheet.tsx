@@ -1,18 +1,19 @@
-import {IconAvatar} from '../../../components/Avatar';
-import {ListRow} from '../../../components/ListRow';
-import type {OrderSheetProps} from './OrderSheetProps';
-import type {ReactElement} from 'react';
-import {Sheet} from '../../../components/Sheet';
-import type {Tender} from '@dueback/domain/orders/types';
 import {canVoidTender} from '@dueback/domain/orders/corrections';
 import {describeTender} from '@dueback/domain/orders/labels';
-import {getTenderPaymentId} from '../../checkout/paymentTenders';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import type {Tender} from '@dueback/domain/orders/types';
+import type {ReactElement} from 'react';
+
+import {IconAvatar} from '../../../components/Avatar';
+import {ListRow} from '../../../components/ListRow';
+import {Sheet} from '../../../components/Sheet';
 import {useConfirm} from '../../../context/ConfirmContext';
+import {useToast} from '../../../context/ToastContext';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useNow} from '../../../hooks/useNow';
-import {useToast} from '../../../context/ToastContext';
 import {useVoidPaymentMutation} from '../../../services/paymentsApi';
+import {getTenderPaymentId} from '../../checkout/paymentTenders';
+import type {OrderSheetProps} from './OrderSheetProps';
 
 export function VoidPaymentSheet({
   order,

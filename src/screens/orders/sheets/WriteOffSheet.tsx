@@ -1,13 +1,14 @@
+import {writeOffSchema} from '@dueback/domain/api/orderInputs';
+import {calculateDeficit} from '@dueback/domain/orders/balance';
+import type {ReactElement} from 'react';
+
 import {AmountRow} from '../../../components/AmountRow';
 import {FormSheet} from '../../../components/form/FormSheet';
-import type {OrderSheetProps} from './OrderSheetProps';
-import type {ReactElement} from 'react';
 import {TextField} from '../../../components/form/TextField';
-import {calculateDeficit} from '@dueback/domain/orders/balance';
 import {useApiForm} from '../../../components/form/useApiForm';
 import {useToast} from '../../../context/ToastContext';
 import {useWriteOffBalanceMutation} from '../../../services/orderActionsApi';
-import {writeOffSchema} from '@dueback/domain/api/orderInputs';
+import type {OrderSheetProps} from './OrderSheetProps';
 
 export function WriteOffSheet({
   order,

@@ -7,9 +7,9 @@ import {
 import {type ReactElement, useDeferredValue, useState} from 'react';
 
 import {ChipRow} from '../../../components/Chip';
+import {combineQueryStatuses} from '../../../components/combineQueryStatuses';
 import type {EmptyStateProps} from '../../../components/EmptyState';
 import {List} from '../../../components/List';
-import {combineQueryStatuses} from '../../../components/combineQueryStatuses';
 import {useIsAdmin} from '../../../hooks/sessionHooks';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useAddToCart} from '../useAddToCart';

@@ -8,9 +8,9 @@ import {
   usePagedItems,
 } from '../../../components/PagedList';
 import {Sheet} from '../../../components/Sheet';
+import {type CsvExport, useCsvExport} from '../../../hooks/useCsvExport';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {ReportTable} from '../table/ReportTable';
-import {type CsvExport, useCsvExport} from '../../../hooks/useCsvExport';
 
 interface DetailSheetProps<Entry> {
   title: string;

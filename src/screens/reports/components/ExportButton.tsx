@@ -4,8 +4,8 @@ import {type ReactElement, useState} from 'react';
 import {Button} from '../../../components/Button';
 import type {Option} from '../../../components/options';
 import {SelectSheet} from '../../../components/SelectSheet';
-import {getReportTitle, type ReportName} from '../reportOptions';
 import {type CsvExport, useCsvExport} from '../../../hooks/useCsvExport';
+import {getReportTitle, type ReportName} from '../reportOptions';
 
 type ExportName = ReportName | 'tenders' | 'ledger' | 'orders';
 

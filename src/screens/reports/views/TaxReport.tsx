@@ -1,4 +1,4 @@
-import type {TaxReportRow, ReportQuery} from '@dueback/domain/api/reports';
+import type {ReportQuery, TaxReportRow} from '@dueback/domain/api/reports';
 import {TAX_COLUMNS} from '@dueback/domain/reports/reportColumns';
 import {summarizeTax} from '@dueback/domain/reports/summaries';
 import type {ReactElement} from 'react';

@@ -1,22 +1,23 @@
-import {useResponsive} from '../../../hooks/useResponsive';
+import type {Order} from '@dueback/domain/api/orders';
+import type {CheckinPreview} from '@dueback/domain/orders/checkin';
+import type {ReactElement} from 'react';
+
 import {AmountRow} from '../../../components/AmountRow';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {CheckinLineCard} from './CheckinLineCard';
-import type {CheckinPreview} from '@dueback/domain/orders/checkin';
-import {CheckinSummary} from './CheckinSummary';
-import {Column, Row} from '../../../components/Stack';
-import {InstantInput} from '../../orderChanges/components/InstantInput';
-import {NO_RETURNS, listOutstandingLines} from '../returnCounts';
 import {Notice} from '../../../components/Notice';
-import type {Order} from '@dueback/domain/api/orders';
-import {OrderBadges} from '../../orders/components/OrderBadges';
-import {OrderChangeLayout} from '../../orderChanges/components/OrderChangeLayout';
-import type {ReactElement} from 'react';
+import {Column, Row} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import {useCheckin} from '../useCheckin';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useIsOffline} from '../../../hooks/useIsOffline';
+import {useResponsive} from '../../../hooks/useResponsive';
+import {InstantInput} from '../../orderChanges/components/InstantInput';
+import {OrderChangeLayout} from '../../orderChanges/components/OrderChangeLayout';
+import {OrderBadges} from '../../orders/components/OrderBadges';
+import {listOutstandingLines, NO_RETURNS} from '../returnCounts';
+import {useCheckin} from '../useCheckin';
+import {CheckinLineCard} from './CheckinLineCard';
+import {CheckinSummary} from './CheckinSummary';
 
 function SettlementTotal({preview}: {preview: CheckinPreview}): ReactElement {
   return preview.depositRefund > 0 ? (

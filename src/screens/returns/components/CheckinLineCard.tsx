@@ -1,30 +1,31 @@
-import {useResponsive} from '../../../hooks/useResponsive';
-import {Badge} from '../../../components/Badge';
-import {
-  CONDITION_OPTIONS,
-  NO_RETURNS,
-  type ReturnCounts,
-  getMaxReturnCount,
-  setReturnCount,
-  sumReturnCounts,
-} from '../returnCounts';
-import {Card} from '../../../components/Card';
-import {CatalogueItemImage} from '../../../components/CatalogueItemImage';
-import {ListRow} from '../../../components/ListRow';
-import type {Option} from '../../../components/options';
+import {describeLines, getOutstandingQty} from '@dueback/domain/orders/lines';
 import {
   type OrderLine,
   RETURN_CONDITIONS,
   type ReturnCondition,
 } from '@dueback/domain/orders/types';
-import {QuantityStepper} from '../../../components/QuantityStepper';
 import type {ReactElement} from 'react';
-import {Row} from '../../../components/Stack';
-import {SegmentedControl} from '../../../components/SegmentedControl';
 import {StyleSheet} from 'react-native';
+
+import {Badge} from '../../../components/Badge';
+import {Card} from '../../../components/Card';
+import {CatalogueItemImage} from '../../../components/CatalogueItemImage';
+import {ListRow} from '../../../components/ListRow';
+import type {Option} from '../../../components/options';
+import {QuantityStepper} from '../../../components/QuantityStepper';
+import {SegmentedControl} from '../../../components/SegmentedControl';
+import {Row} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import {describeLines, getOutstandingQty} from '@dueback/domain/orders/lines';
+import {useResponsive} from '../../../hooks/useResponsive';
 import {spacing} from '../../../theme/theme';
+import {
+  CONDITION_OPTIONS,
+  getMaxReturnCount,
+  NO_RETURNS,
+  type ReturnCounts,
+  setReturnCount,
+  sumReturnCounts,
+} from '../returnCounts';
 
 const SINGLE_UNIT_OPTIONS: Option<ReturnCondition | undefined>[] = [
   ...CONDITION_OPTIONS,

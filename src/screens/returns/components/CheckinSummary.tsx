@@ -1,16 +1,17 @@
-import {AmountRow} from '../../../components/AmountRow';
-import type {Checkin} from '../useCheckin';
-import {DOWNTIME_HINT} from '../returnCounts';
-import {Divider} from '../../../components/Divider';
-import {FeeRow} from './FeeRow';
-import {LABEL_BY_ADJUSTMENT_KIND} from '@dueback/domain/orders/labels';
-import {Notice} from '../../../components/Notice';
 import type {Order} from '@dueback/domain/api/orders';
+import {LABEL_BY_ADJUSTMENT_KIND} from '@dueback/domain/orders/labels';
 import type {ReactElement} from 'react';
+
+import {AmountRow} from '../../../components/AmountRow';
+import {Divider} from '../../../components/Divider';
+import {Notice} from '../../../components/Notice';
 import {SkeletonList} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
-import {getErrorMessage} from '../../../services/requestError';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {getErrorMessage} from '../../../services/requestError';
+import {DOWNTIME_HINT} from '../returnCounts';
+import type {Checkin} from '../useCheckin';
+import {FeeRow} from './FeeRow';
 
 interface CheckinSummaryProps {
   order: Order;

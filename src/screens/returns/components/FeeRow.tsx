@@ -1,15 +1,16 @@
+import {amountSchema} from '@dueback/domain/api/fields';
+import {MAX_AMOUNT} from '@dueback/domain/limits';
+import {type ReactElement, useState} from 'react';
+import {z} from 'zod';
+
 import {AmountRow} from '../../../components/AmountRow';
 import {Button} from '../../../components/Button';
-import {Column, Row} from '../../../components/Stack';
 import {FormSheet} from '../../../components/form/FormSheet';
-import {MAX_AMOUNT} from '@dueback/domain/limits';
 import {MoneyField} from '../../../components/form/NumberField';
-import {type ReactElement, useState} from 'react';
-import {Text} from '../../../components/Text';
-import {amountSchema} from '@dueback/domain/api/fields';
 import {useApiForm} from '../../../components/form/useApiForm';
+import {Column, Row} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {z} from 'zod';
 
 interface FeeRowProps {
   label: string;

@@ -25,13 +25,13 @@ import {
   listCategories,
 } from './catalogueRepository';
 import {listReducedStock} from './itemChanges';
+import type {ImportScope} from './itemImportRepository';
 import {
   DEFAULT_CATEGORY_NAME,
   matchItems,
   type StoredCatalogue,
 } from './matchItems';
 import {type ImportLocations, type ItemRow, readItemRows} from './readItemRows';
-import type {ImportScope} from './itemImportRepository';
 import {findShortageWarning} from './shortageWarning';
 
 const MONEY_FIELDS: readonly string[] = [
