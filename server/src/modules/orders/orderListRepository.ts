@@ -135,11 +135,15 @@ export async function selectOrderPage(
       .where('state', 'in', ['booked', 'out']);
     conditions.push(buildCondition('orders.id', 'in', reservingOrderIds));
   }
+  // Nearly all orders are completed, so MySQL may choose an index that reads every active order first.
+  const isCompletedTab =
+    filter.statusFilter === 'completed' && !filter.search && !filter.itemId;
   return selectSummaryPage(
     scope,
     conditions,
     filter,
     getListDirection(filter.statusFilter),
+    isCompletedTab ? 'by_list_group' : undefined,
   );
 }
 

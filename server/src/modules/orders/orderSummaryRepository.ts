@@ -1,9 +1,10 @@
 import type {OrderSummary} from '@dueback/domain/api/orders';
 import type {Page, PageQuery} from '@dueback/domain/api/pagination';
-import type {Expression, SqlBool} from 'kysely';
+import {type Expression, sql, type SqlBool} from 'kysely';
 
 import type {BusinessScope} from '../../context';
 import {selectPage} from '../../database/pagination';
+import type {Tables} from '../../database/tables';
 import {ORDER_HEADER_COLUMNS} from './orderRepository';
 
 export type StoredOrderSummary = Omit<OrderSummary, 'hasShortage'>;
@@ -13,9 +14,13 @@ export async function selectSummaryPage(
   conditions: Expression<SqlBool>[],
   pageQuery: PageQuery,
   direction: 'asc' | 'desc',
+  forcedIndex?: 'by_list_group',
 ): Promise<Page<StoredOrderSummary>> {
+  const alias = forcedIndex
+    ? sql`orders force index (${sql.id(forcedIndex)})`
+    : sql`orders`;
   const query = database
-    .selectFrom('orders')
+    .selectFrom(sql<Tables['orders']>`orders`.as<'orders'>(alias))
     .leftJoin('customers', 'customers.id', 'orders.customerId')
     .select(ORDER_HEADER_COLUMNS)
     .select([
