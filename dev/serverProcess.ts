@@ -4,7 +4,7 @@ import {createInterface} from 'node:readline';
 
 /** Node arguments, relative to the repository root. `built` needs `npm run server:build` first. */
 const ARGUMENTS_BY_ENTRY = {
-  built: ['server/dist/main.js'],
+  built: ['--max-old-space-size=512', 'server/dist/main.js'],
   source: ['--import', 'tsx', 'server/src/main.ts'],
   simulation: [
     '--import',

@@ -10,7 +10,7 @@ import {createSizeError} from './file/sheets';
 import type {ImportMessage, ImportReply} from './importProcess';
 import type {ImportRequest} from './runImport';
 
-const NODE_OPTIONS = '--max-old-space-size=192 --max-semi-space-size=4';
+const HEAP_ARGUMENTS = ['--max-old-space-size=192', '--max-semi-space-size=4'];
 const TIMEOUT_MS = 90_000;
 /** A .ts file beside this source, and a .js file beside the bundle. */
 const PROCESS_URL = new URL(
@@ -22,7 +22,7 @@ let queueTail = Promise.resolve();
 
 async function runImportProcess(message: ImportMessage): Promise<ImportResult> {
   const child = fork(PROCESS_URL, {
-    env: {...process.env, NODE_OPTIONS},
+    execArgv: [...process.execArgv, ...HEAP_ARGUMENTS],
     serialization: 'advanced',
     stdio: 'ignore',
     timeout: TIMEOUT_MS,
