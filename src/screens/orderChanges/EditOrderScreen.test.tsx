@@ -2,9 +2,11 @@ import {ApiError} from '@dueback/domain/api/errors';
 import {screen} from '@testing-library/react-native';
 
 import {
+  applyEdit,
   createConfirmedOrder,
   createOutOrder,
 } from '../../../domain/test/orderFixtures';
+import {ADMIN_USER} from '../../../test/fixtures';
 import {createApiOrder, createOrderRoutes} from '../../../test/orderFixtures';
 import {renderScreen} from '../../../test/renderScreen';
 import {enterText, pressButton} from '../../../test/userActions';
@@ -39,6 +41,21 @@ it('sends only the changed fields with the version', async () => {
     version: 3,
     endAt: '2027-06-14T00:00:00.000Z',
   });
+});
+
+it('takes the cash to hand back from the response', async () => {
+  const order = createConfirmedOrder({item: {depositAmount: 5000}, qty: 2});
+  const editedOrder = applyEdit(order, {lines: [{itemId: 'bike', qty: 1}]});
+  const tenders = editedOrder.tenders.map(tender => ({
+    ...tender,
+    createdBy: ADMIN_USER.id,
+  }));
+  await renderEditor(order, createApiOrder({...editedOrder, tenders}));
+
+  await pressButton('Decrease City bike');
+  await pressButton('Save changes');
+
+  expect(screen.getByLabelText('Hand over $50.00 in cash')).toBeOnTheScreen();
 });
 
 it('refuses an order without items', async () => {

@@ -12,14 +12,16 @@ import {OrderChangeResult} from './components/OrderChangeResult';
 function OrderEditor({order}: {order: Order}): ReactElement {
   const {formatDateTime} = useFormatters();
   const [baseOrder, setBaseOrder] = useState(order);
-  const [isSaved, setIsSaved] = useState(false);
-  if (isSaved) {
+  const [savedOrder, setSavedOrder] = useState<Order>();
+  if (savedOrder) {
+    // The store batches its notifications, so `order` can lag behind the response.
+    const latestOrder = order.version > savedOrder.version ? order : savedOrder;
     return (
       <OrderChangeResult
         title="Order updated"
-        message={`Order #${order.number} is due back ${formatDateTime(order.endAt)}.`}
+        message={`Order #${order.number} is due back ${formatDateTime(latestOrder.endAt)}.`}
         previousOrder={baseOrder}
-        order={order}
+        order={latestOrder}
       />
     );
   }
@@ -29,7 +31,7 @@ function OrderEditor({order}: {order: Order}): ReactElement {
       baseOrder={baseOrder}
       isStale={order.version !== baseOrder.version}
       onReload={() => setBaseOrder(order)}
-      onSaved={() => setIsSaved(true)}
+      onSaved={setSavedOrder}
     />
   );
 }

@@ -36,7 +36,10 @@ export interface OrderEdit {
 }
 
 /** `baseOrder` is the order that the edit began from. Its version is sent, so a concurrent change is never overwritten. */
-export function useOrderEdit(baseOrder: Order, onSaved: () => void): OrderEdit {
+export function useOrderEdit(
+  baseOrder: Order,
+  onSaved: (savedOrder: Order) => void,
+): OrderEdit {
   const {items = []} = useCatalogue();
   const now = useNow();
   const [sendEdit] = useEditOrderMutation();
@@ -56,8 +59,7 @@ export function useOrderEdit(baseOrder: Order, onSaved: () => void): OrderEdit {
 
   const save = useAsyncAction(
     async () => {
-      await sendEdit({orderId: baseOrder.id, ...input}).unwrap();
-      onSaved();
+      onSaved(await sendEdit({orderId: baseOrder.id, ...input}).unwrap());
     },
     error => setSaveError(convertToRequestError(error)),
   );

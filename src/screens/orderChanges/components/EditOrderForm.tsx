@@ -21,7 +21,7 @@ interface EditOrderFormProps {
   /** Whether the stored order has changed since `baseOrder`. */
   isStale: boolean;
   onReload(): void;
-  onSaved(): void;
+  onSaved(savedOrder: Order): void;
 }
 
 export function EditOrderForm({
