@@ -105,3 +105,19 @@ test('a swap exchanges a unit at the same price', async ({page, store}) => {
     amountDue: 0,
   });
 });
+
+test('lowering a partly paid deposit shows the cash to hand back', async ({
+  page,
+  store,
+}) => {
+  const draft = await store.createDraft(
+    await store.createItem({depositAmount: 5000}),
+  );
+  await openOrder(page, store, await store.payOrder(draft, {amount: 5000}));
+  await pressButton(page, 'Check out');
+
+  await pressButton(page, 'Lower deposit');
+  await page.getByLabel('New deposit').fill('10');
+
+  await expect(getAmount(page, 'Hand over $20.00 in cash')).toBeVisible();
+});
