@@ -1,16 +1,18 @@
 import {
-  CamelCasePlugin,
   type CompiledQuery,
   type DatabaseConnection,
   DummyDriver,
   Kysely,
   MysqlAdapter,
   MysqlIntrospector,
-  MysqlQueryCompiler,
   sql,
 } from 'kysely';
 
 import type {Database} from '../../server/src/database/connection';
+import {
+  camelCaseResultPlugin,
+  SnakeCaseQueryCompiler,
+} from '../../server/src/database/identifierCase';
 
 /** Sends every query to one open transaction, and maps a nested transaction to a savepoint. */
 class SavepointDriver extends DummyDriver {
@@ -48,12 +50,12 @@ export function runOuterTransaction(
   return database.transaction().execute(transaction =>
     operation(
       new Kysely({
-        plugins: [new CamelCasePlugin()],
+        plugins: [camelCaseResultPlugin],
         dialect: {
           createDriver: () => new SavepointDriver(transaction.withoutPlugins()),
           createAdapter: () => new MysqlAdapter(),
           createIntrospector: kysely => new MysqlIntrospector(kysely),
-          createQueryCompiler: () => new MysqlQueryCompiler(),
+          createQueryCompiler: () => new SnakeCaseQueryCompiler(),
         },
       }),
     ),

@@ -1,6 +1,7 @@
-import {CamelCasePlugin, CompiledQuery, Kysely, MysqlDialect} from 'kysely';
+import {CompiledQuery, Kysely} from 'kysely';
 import mysql, {type Pool} from 'mysql2';
 
+import {camelCaseResultPlugin, SnakeCaseDialect} from './identifierCase';
 import type {Tables} from './tables';
 
 const CONNECTION_LIMIT = 20;
@@ -25,8 +26,8 @@ export function createPool(databaseUrl: string): Pool {
 
 export function createDatabase(pool: Pool): Database {
   return new Kysely<Tables>({
-    plugins: [new CamelCasePlugin()],
-    dialect: new MysqlDialect({
+    plugins: [camelCaseResultPlugin],
+    dialect: new SnakeCaseDialect({
       pool,
       async onCreateConnection(connection) {
         // Under REPEATABLE READ, a read after a lock wait would miss the rows that the lock's holder wrote.

@@ -2,6 +2,7 @@
 import {type Selectable, sql} from 'kysely';
 
 import type {BusinessScope} from '../../context';
+import {convertToSnakeCase} from '../../database/identifierCase';
 import type {Tables} from '../../database/tables';
 import type {OrderChildColumns} from '../../database/tables/orders';
 
@@ -111,7 +112,7 @@ const COLUMNS_BY_TABLE: {
 
 const JSON_SELECTIONS = ORDER_ARRAY_TABLES.map(table => {
   const pairs = Object.keys(COLUMNS_BY_TABLE[table]).map(
-    name => `'${name}', \`${name.replace(/[A-Z]/g, '_$&').toLowerCase()}\``,
+    name => `'${name}', \`${convertToSnakeCase(name)}\``,
   );
   return sql`select ${sql.lit(table)} as table_name, row_index,
     ${sql.raw(`cast(json_object(${pairs.join()}) as binary)`)} as content from ${sql.table(table)}`;

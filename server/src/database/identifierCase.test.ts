@@ -1,0 +1,33 @@
+import {sql} from 'kysely';
+import {expect, it} from 'vitest';
+
+import {setUpTestServer} from '../../test/testServer';
+
+const server = setUpTestServer();
+
+it('compiles table, column and alias names in snake_case', () => {
+  const query = server.context.database
+    .selectFrom('orderLines')
+    .select('priceTiersJson as tiersJson');
+
+  expect(query.compile().sql).toBe(
+    'select `price_tiers_json` as `tiers_json` from `order_lines`',
+  );
+});
+
+it('escapes a backtick in an identifier', () => {
+  const query = sql.id('odd`Name');
+
+  expect(query.compile(server.context.database).sql).toBe('`odd``Name`');
+});
+
+it('names the columns of every result row in camelCase', async () => {
+  const query = sql`select 'a_b' as item_id, null as photo_url union all select 'cD', 'e'`;
+
+  const {rows} = await query.execute(server.context.database);
+
+  expect(rows).toEqual([
+    {itemId: 'a_b', photoUrl: null},
+    {itemId: 'cD', photoUrl: 'e'},
+  ]);
+});

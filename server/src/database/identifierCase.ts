@@ -1,0 +1,73 @@
+/**
+ * Code names tables and columns in camelCase, and the database in snake_case. Kysely's
+ * CamelCasePlugin converts them too, but it copies each query tree and inspects each value.
+ */
+import {
+  type KyselyPlugin,
+  MysqlDialect,
+  MysqlQueryCompiler,
+  type QueryCompiler,
+  type UnknownRow,
+} from 'kysely';
+
+/** Identifiers come from the source code, so the cache is bounded. */
+function memoizeConversion(
+  convertName: (name: string) => string,
+): (name: string) => string {
+  const resultByName = new Map<string, string>();
+  return name => {
+    let result = resultByName.get(name);
+    if (result === undefined) {
+      result = convertName(name);
+      resultByName.set(name, result);
+    }
+    return result;
+  };
+}
+
+/** Leaves an upper-case name, such as information_schema's `TABLE_NAME`, unchanged. */
+export const convertToSnakeCase = memoizeConversion(name =>
+  name.replace(/(?<=[a-z\d])[A-Z]/g, letter => `_${letter.toLowerCase()}`),
+);
+
+const convertToCamelCase = memoizeConversion(name =>
+  name.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase()),
+);
+
+export class SnakeCaseQueryCompiler extends MysqlQueryCompiler {
+  protected override sanitizeIdentifier(identifier: string): string {
+    return super.sanitizeIdentifier(convertToSnakeCase(identifier));
+  }
+}
+
+export class SnakeCaseDialect extends MysqlDialect {
+  override createQueryCompiler(): QueryCompiler {
+    return new SnakeCaseQueryCompiler();
+  }
+}
+
+function renameColumns(rows: UnknownRow[]): UnknownRow[] {
+  const columns = Object.keys(rows[0] ?? {}).map(columnName => ({
+    columnName,
+    propertyName: convertToCamelCase(columnName),
+  }));
+  // V8 copies an object's layout at once, but turns a wide object that grows by computed keys into a hash table.
+  const emptyRow = Object.fromEntries(
+    columns.map(({propertyName}) => [propertyName, null]),
+  );
+  return rows.map(row => {
+    const renamedRow: UnknownRow = {...emptyRow};
+    for (const {columnName, propertyName} of columns) {
+      renamedRow[propertyName] = row[columnName];
+    }
+    return renamedRow;
+  });
+}
+
+export const camelCaseResultPlugin: KyselyPlugin = {
+  transformQuery: ({node}) => node,
+  transformResult: async ({result}) => ({
+    ...result,
+    rows: renameColumns(result.rows),
+  }),
+};
