@@ -6,6 +6,7 @@ import {
 } from '@dueback/domain/documents/rentalSummary';
 import {formatMoney} from '@dueback/domain/money/currency';
 
+import {drawBarcode} from './pdfBarcode';
 import {
   drawColumns,
   drawPageFooters,
@@ -30,14 +31,14 @@ interface OrderDocument {
   summary: RentalSummary;
   /** Shown below the order number. */
   headerParagraphs: Paragraph[];
-  barcodeImage?: Buffer;
+  barcodeText?: string;
   sections: DocumentSection[];
   drawClosing(pdf: Pdf): void;
 }
 
 function drawHeader(
   pdf: Pdf,
-  {name, summary, headerParagraphs, barcodeImage}: OrderDocument,
+  {name, summary, headerParagraphs, barcodeText}: OrderDocument,
 ): void {
   drawColumns(pdf, [
     {
@@ -58,14 +59,13 @@ function drawHeader(
       ],
     },
   ]);
-  if (barcodeImage) {
+  if (barcodeText) {
     const top = pdf.y + 2;
-    pdf.image(
-      barcodeImage,
-      pdf.page.width - PAGE_MARGIN - BARCODE_SIZE.width,
-      top,
-      BARCODE_SIZE,
-    );
+    drawBarcode(pdf, barcodeText, {
+      x: pdf.page.width - PAGE_MARGIN - BARCODE_SIZE.width,
+      y: top,
+      ...BARCODE_SIZE,
+    });
     pdf.y = top + BARCODE_SIZE.height;
   }
   pdf.y += 14;

@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {buffer} from 'node:stream/consumers';
 
-import {create as parseFont} from 'fontkit';
+import {create as parseFont, type Font} from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 export type Pdf = PDFKit.PDFDocument;
@@ -11,8 +11,13 @@ export const PAGE_MARGIN = 52;
 /** Parsing takes most of a document's time, so each font is parsed once and shared. */
 function loadFont(fileName: string): PDFKit.Mixins.PDFFontSource {
   const content = readFileSync(new URL(`fonts/${fileName}`, import.meta.url));
+  const font = parseFont(content) as Font;
+  const layOutText = font.layout.bind(font);
+  // Inter's contextual alternates print the SKU "2x4" as "2×4", and double the shaping time.
+  // pdfkit's own `features` option would also disable its cache of shaped words.
+  font.layout = text => layOutText(text, {calt: false});
   // pdfkit accepts a fontkit font, which @types/pdfkit does not declare.
-  return parseFont(content) as unknown as PDFKit.Mixins.PDFFontSource;
+  return font as unknown as PDFKit.Mixins.PDFFontSource;
 }
 
 // The standard PDF fonts cover only Western European text.

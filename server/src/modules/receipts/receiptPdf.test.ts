@@ -26,6 +26,14 @@ it.each(['Vélo Łódź', 'Велосипед', 'Ποδήλατο', ') Tj ET /JS
   },
 );
 
+it('prints the letter x between digits with a glyph of its own', async () => {
+  const item = {name: '2x4 or 2×4'};
+
+  const text = await renderText(createReceipt(createConfirmedOrder({item})));
+
+  expect(text).toContain('2x4 or 2×4');
+});
+
 it.each([
   ['EUR', 'Total €20.00'],
   ['INR', 'Total ₹20.00'],
