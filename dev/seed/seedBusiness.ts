@@ -3,11 +3,11 @@ import type {Customer} from '@dueback/domain/api/customers';
 import type {Location} from '@dueback/domain/api/locations';
 import type {User} from '@dueback/domain/api/users';
 import type {PriceTier} from '@dueback/domain/pricing/unitPrice';
-import {hash} from '@node-rs/argon2';
 
 import type {ServerContext, StaffContext} from '../../server/src/context';
 import {createId} from '../../server/src/database/ids';
 import {createApiKey} from '../../server/src/modules/apiKeys/apiKeyService';
+import {hashPassword} from '../../server/src/modules/auth/passwordHashing';
 import {createBusiness} from '../../server/src/modules/businesses/businessService';
 import {createCategory} from '../../server/src/modules/categories/categoryService';
 import {createCustomer} from '../../server/src/modules/customers/customerService';
@@ -77,7 +77,7 @@ export async function seedStaffMember(
     displayName,
     role: 'staff',
   };
-  await insertUser(admin.database, user, await hash(TEST_PASSWORD));
+  await insertUser(admin.database, user, await hashPassword(TEST_PASSWORD));
   return {...admin, user};
 }
 

@@ -1,8 +1,7 @@
-import {hash} from '@node-rs/argon2';
-
 import {ApiClient} from '../../dev/apiClient';
 import {createEmailAddress, PASSWORD} from '../../test/api/storeFixture';
 import {createId} from '../src/database/ids';
+import {hashPassword} from '../src/modules/auth/passwordHashing';
 import {insertUser} from '../src/modules/users/userRepository';
 
 /** Adds a signed-in staff member who works at the store's location. */
@@ -19,7 +18,7 @@ export async function createStaff(server, store, fields = {}) {
     active: true,
     ...fields,
   };
-  await insertUser(server.context.database, user, await hash(PASSWORD));
+  await insertUser(server.context.database, user, await hashPassword(PASSWORD));
   const login = await server.anonymousApi.post('/auth/login', {
     email: user.email,
     password: PASSWORD,

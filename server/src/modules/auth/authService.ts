@@ -1,7 +1,6 @@
 import type {LoginInput, LoginResult, Profile} from '@dueback/domain/api/auth';
 import {ApiError} from '@dueback/domain/api/errors';
 import type {User} from '@dueback/domain/api/users';
-import {hash, verify} from '@node-rs/argon2';
 import {addDays} from 'date-fns/addDays';
 
 import type {ServerContext, StaffContext} from '../../context';
@@ -9,6 +8,7 @@ import {createId} from '../../database/ids';
 import {runTransaction} from '../../database/transaction';
 import {getBusiness} from '../businesses/businessRepository';
 import {findUserByEmail, getPasswordHash} from '../users/userRepository';
+import {hashPassword, verifyPassword} from './passwordHashing';
 import {
   deleteSession,
   findSessionUser,
@@ -89,11 +89,11 @@ async function verifyCredentials(
   const user = await findUserByEmail(database, email);
   if (!user) {
     // Hashing takes as long as verifying, so the response time does not reveal which addresses exist.
-    await hash(password);
+    await hashPassword(password);
     throw createCredentialsError();
   }
   const passwordHash = await getPasswordHash(database, user.id);
-  if (!(await verify(passwordHash, password))) {
+  if (!(await verifyPassword(passwordHash, password))) {
     throw createCredentialsError();
   }
   return {user, passwordHash};

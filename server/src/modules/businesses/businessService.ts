@@ -5,13 +5,13 @@ import type {
 } from '@dueback/domain/api/businesses';
 import {ApiError} from '@dueback/domain/api/errors';
 import type {User} from '@dueback/domain/api/users';
-import {hash} from '@node-rs/argon2';
 
 import type {ServerContext, StaffContext} from '../../context';
 import {createId} from '../../database/ids';
 import {runTransaction} from '../../database/transaction';
 import {isSameSecret} from '../../secrets';
 import {startSession} from '../auth/authService';
+import {hashPassword} from '../auth/passwordHashing';
 import {insertUser} from '../users/userRepository';
 import {
   getBusiness,
@@ -55,7 +55,7 @@ export async function createBusiness(
     canRefund: true,
     active: true,
   };
-  const passwordHash = await hash(admin.password);
+  const passwordHash = await hashPassword(admin.password);
   await runTransaction(
     {...context, businessId: user.businessId},
     async transaction => {

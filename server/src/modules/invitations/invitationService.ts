@@ -9,7 +9,6 @@ import type {
   Invitation,
   User,
 } from '@dueback/domain/api/users';
-import {hash} from '@node-rs/argon2';
 import {addDays} from 'date-fns/addDays';
 
 import type {ServerContext, StaffContext} from '../../context';
@@ -22,6 +21,7 @@ import {
   generateOneTimeCode,
   hashOneTimeCode,
 } from '../auth/oneTimeCodes';
+import {hashPassword} from '../auth/passwordHashing';
 import {getBusiness} from '../businesses/businessRepository';
 import {findLocations} from '../locations/locationRepository';
 import {assertLocationsExist} from '../locations/locationService';
@@ -140,7 +140,7 @@ export async function acceptInvitation(
     subject: `invitation:${input.email}`,
     ipAddress,
   });
-  const passwordHash = await hash(input.password);
+  const passwordHash = await hashPassword(input.password);
   const user = await runTransaction(context, transaction =>
     redeemInvitation(transaction, input, passwordHash),
   );

@@ -7,7 +7,6 @@ import type {
   ResetPasswordInput,
 } from '@dueback/domain/api/auth';
 import {createInputError} from '@dueback/domain/api/errors';
-import {hash, verify} from '@node-rs/argon2';
 import {addMinutes} from 'date-fns/addMinutes';
 
 import type {BusinessScope, ServerContext} from '../../context';
@@ -19,6 +18,7 @@ import {
   generateOneTimeCode,
   hashOneTimeCode,
 } from '../auth/oneTimeCodes';
+import {hashPassword, verifyPassword} from '../auth/passwordHashing';
 import {deleteUserSessions} from '../auth/sessionRepository';
 import {findUserByEmail, getPasswordHash} from '../users/userRepository';
 import {
@@ -84,7 +84,7 @@ async function redeemResetCode(
   context: ServerContext,
   {email, code, password}: ResetPasswordInput,
 ): Promise<LoginResult> {
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
   const user = await findUserByEmail(context.database, email);
   if (!user?.active) {
     throw createInvalidCodeError();
@@ -139,14 +139,17 @@ export async function changePassword(
   const attempt = {subject: `change-password:${user.id}`, ipAddress};
   await attemptLimiter.consumeAttempt(attempt);
   const currentHash = await getPasswordHash(database, user.id);
-  if (!(await verify(currentHash, currentPassword))) {
+  const [isCurrentPassword, passwordHash] = await Promise.all([
+    verifyPassword(currentHash, currentPassword),
+    hashPassword(newPassword),
+  ]);
+  if (!isCurrentPassword) {
     throw createInputError(
       'currentPassword',
       'This is not your current password.',
     );
   }
   await attemptLimiter.resetAttempts(attempt);
-  const passwordHash = await hash(newPassword);
   await runTransaction(context, transaction =>
     replacePassword(transaction, user.id, passwordHash, sessionId),
   );
