@@ -9,6 +9,7 @@ export interface RecordedRequest {
   params: any;
   body: any;
   headers: Record<string, unknown>;
+  timeoutMs: number | undefined;
 }
 
 /** A response that does not follow the API's conventions, such as a proxy's error page. */
@@ -65,6 +66,7 @@ export function createApiStub() {
       body:
         typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       headers: config.headers.toJSON(),
+      timeoutMs: config.timeout,
     };
     requests.push(request);
     const reply = dequeueReply(request.route);

@@ -24,3 +24,4 @@ export const DEFAULT_RATE_LIMIT_PER_MINUTE = 6000;
 /** Per IP address. Each attempt can cost a password hash. */
 export const MAX_SIGN_IN_ATTEMPTS_PER_MINUTE = 600;
 export const MAX_IMPORT_ROW_COUNT = 20_000;
+export const MAX_IMPORT_DURATION_MS = 90_000;

@@ -3,9 +3,12 @@ import type {
   ImportResource,
   ImportResult,
 } from '@dueback/domain/api/imports';
+import {MAX_IMPORT_DURATION_MS} from '@dueback/domain/limits';
 
 import {api, ORDER_CHANGE_TAGS} from './api';
 import type {ApiRequest, Upload} from './sendRequest';
+
+const MAX_UPLOAD_DURATION_MS = 30_000;
 
 export interface ImportInput extends Pick<Upload, 'file' | 'onProgress'> {
   resource: ImportResource;
@@ -20,6 +23,7 @@ function createImportRequest(
   return {
     url: `/imports/${resource}`,
     method: 'POST',
+    timeoutMs: MAX_UPLOAD_DURATION_MS + MAX_IMPORT_DURATION_MS,
     upload: {
       ...upload,
       fields: {

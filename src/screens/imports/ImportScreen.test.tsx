@@ -79,6 +79,14 @@ it("asks before importing another currency's amounts", async () => {
   expect(apiStub.getRequests(ROUTE)).toHaveLength(1);
 });
 
+it('waits longer for an import than the server lets it run', async () => {
+  const apiStub = await chooseFile([RESULT]);
+
+  await screen.findByRole('button', {name: 'Import 1 item'});
+
+  expect(apiStub.getRequests(ROUTE)).toMatchObject([{timeoutMs: 120_000}]);
+});
+
 it('imports again after a timeout', async () => {
   await chooseFile([RESULT, TIMEOUT_ERROR, RESULT]);
   await pressButton('Import 1 item');

@@ -4,6 +4,8 @@ import {extname} from 'node:path';
 
 import {ApiError} from '@dueback/domain/api/errors';
 import type {ImportResult} from '@dueback/domain/api/imports';
+import {MAX_IMPORT_DURATION_MS} from '@dueback/domain/limits';
+import createConcurrencyLimit from 'p-limit';
 
 import type {StaffContext} from '../../context';
 import {createSizeError} from './file/sheets';
@@ -11,21 +13,23 @@ import type {ImportMessage, ImportReply} from './importProcess';
 import type {ImportRequest} from './runImport';
 
 const HEAP_ARGUMENTS = ['--max-old-space-size=192', '--max-semi-space-size=4'];
-const TIMEOUT_MS = 90_000;
 /** A .ts file beside this source, and a .js file beside the bundle. */
 const PROCESS_URL = new URL(
   `importProcess${extname(import.meta.filename)}`,
   import.meta.url,
 );
 
-let queueTail = Promise.resolve();
+const runSerially = createConcurrencyLimit(1);
 
-async function runImportProcess(message: ImportMessage): Promise<ImportResult> {
+async function runImportProcess(
+  message: ImportMessage,
+  timeoutMs: number,
+): Promise<ImportResult> {
   const child = fork(PROCESS_URL, {
     execArgv: [...process.execArgv, ...HEAP_ARGUMENTS],
     serialization: 'advanced',
     stdio: 'ignore',
-    timeout: TIMEOUT_MS,
+    timeout: timeoutMs,
   });
   let reply: ImportReply | undefined;
   child.once('message', (childReply: ImportReply) => {
@@ -65,15 +69,13 @@ async function runImportProcess(message: ImportMessage): Promise<ImportResult> {
 export function importFile(
   {config, businessId, getCurrentTime}: StaffContext,
   request: ImportRequest,
+  timeoutMs = MAX_IMPORT_DURATION_MS,
 ): Promise<ImportResult> {
-  const result = queueTail.then(() =>
-    runImportProcess({
-      databaseUrl: config.databaseUrl,
-      businessId,
-      currentTime: getCurrentTime(),
-      request,
-    }),
+  const {databaseUrl} = config;
+  return runSerially(() =>
+    runImportProcess(
+      {databaseUrl, businessId, currentTime: getCurrentTime(), request},
+      timeoutMs,
+    ),
   );
-  queueTail = Promise.allSettled([result]).then(() => undefined);
-  return result;
 }
