@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {createInputError} from './errors';
 import {emailSchema, idSchema, nameSchema} from './fields';
 
 const ROLES = ['admin', 'staff'] as const;
@@ -46,6 +47,13 @@ function hasRequiredLocation({
   locationIds,
 }: Partial<UserAccess>): boolean {
   return role !== 'staff' || locationIds?.length !== 0;
+}
+
+/** For a user with an update applied: the update alone may lack the role or the locations. */
+export function assertRequiredLocation(user: UserAccess): void {
+  if (!hasRequiredLocation(user)) {
+    throw createInputError('locationIds', MISSING_LOCATION_ISSUE.message);
+  }
 }
 
 export const createInvitationSchema = z

@@ -1,5 +1,9 @@
 import {ApiError, requireFound} from '@dueback/domain/api/errors';
-import type {UpdateUserInput, User} from '@dueback/domain/api/users';
+import {
+  assertRequiredLocation,
+  type UpdateUserInput,
+  type User,
+} from '@dueback/domain/api/users';
 
 import type {StaffContext} from '../../context';
 import {runTransaction} from '../../database/transaction';
@@ -29,6 +33,9 @@ export function updateUser(
         'last_admin',
         'This is the only active Admin. Make someone else an Admin first.',
       );
+    }
+    if (input.role || input.locationIds) {
+      assertRequiredLocation(user);
     }
     // Sessions outlive a deactivation only so that their devices are told why they are refused.
     if (user.active && !previousUser.active) {

@@ -47,6 +47,22 @@ describe('users', () => {
     });
   });
 
+  it('cannot lose their last location', async () => {
+    expect(await sendUpdate(staff.user, {locationIds: []})).toMatchObject({
+      status: 422,
+      body: {error: {details: {field: 'locationIds'}}},
+    });
+  });
+
+  it('cannot be demoted without a location', async () => {
+    await sendUpdate(staff.user, {role: 'admin', locationIds: []});
+
+    expect(await sendUpdate(staff.user, {role: 'staff'})).toMatchObject({
+      status: 422,
+      body: {error: {details: {field: 'locationIds'}}},
+    });
+  });
+
   it('cannot promote themselves', async () => {
     expect(
       (await sendUpdate(staff.user, {role: 'admin'}, staff.api)).status,
