@@ -4,6 +4,7 @@ import {
   type Database,
 } from '../../../server/src/database/connection';
 import {createTemporaryDatabase} from '../../database';
+import {type DatabaseProxy, startDatabaseProxy} from '../../databaseProxy';
 import {startMailInbox} from '../../mailInbox';
 import type {Random} from '../../random';
 import {createServerEnvironment} from '../../serverEnvironment';
@@ -12,7 +13,6 @@ import {
   type TerminalSimulator,
 } from '../../terminal/simulator';
 import type {Counters} from '../counters';
-import {type DatabaseProxy, startDatabaseProxy} from './databaseProxy';
 import {pickReaderOutcome} from './readerOutcomes';
 import {SERVER_COUNT, ServerCluster} from './serverCluster';
 import {createSharedClock, type SharedClock} from './sharedClock';

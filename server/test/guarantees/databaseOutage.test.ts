@@ -1,5 +1,6 @@
 import {afterEach, beforeEach, describe, expect, it} from 'vitest';
 
+import {startDatabaseProxy} from '../../../dev/databaseProxy';
 import {connectOrderStream} from '../../../dev/orderStreamClient';
 import {
   buildPayment,
@@ -9,7 +10,6 @@ import {
 import {createLogger} from '../../src/logger';
 import {startServer} from '../../src/server';
 import {countRunningStatements, holdOrderLock} from '../databaseLocks';
-import {startDatabaseProxy} from '../databaseProxy';
 import {setUpTestServer} from '../testServer';
 
 const directServer = setUpTestServer();

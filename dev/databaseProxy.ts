@@ -8,6 +8,9 @@ export interface DatabaseProxy {
   /** `databaseUrl` with the proxy's address. */
   url: string;
   closeConnections(): void;
+  /** Closes the connections, and resets new ones until `endOutage`. */
+  startOutage(): void;
+  endOutage(): void;
   /** Delivers the next COMMIT, and closes its connection before the reply. */
   interruptNextCommit(onInterrupt: () => void): void;
   stop(): Promise<void>;
@@ -20,8 +23,13 @@ export async function startDatabaseProxy(
   const {hostname, port} = new URL(databaseUrl);
   const clientSockets = new Set<Socket>();
   const interruptCallbacks: (() => void)[] = [];
+  let isAvailable = true;
 
   const proxy = createServer({noDelay: true}, client => {
+    if (!isAvailable) {
+      client.resetAndDestroy();
+      return;
+    }
     const upstream = connect({
       host: hostname,
       port: Number(port) || DEFAULT_MYSQL_PORT,
@@ -56,6 +64,13 @@ export async function startDatabaseProxy(
   return {
     url: url.href,
     closeConnections,
+    startOutage() {
+      isAvailable = false;
+      closeConnections();
+    },
+    endOutage() {
+      isAvailable = true;
+    },
     interruptNextCommit: onInterrupt => interruptCallbacks.push(onInterrupt),
     async stop() {
       const closePromise = once(proxy.close(), 'close');
