@@ -1,3 +1,4 @@
+import {ApiError} from '@dueback/domain/api/errors';
 import type {ShortageConfirmation} from '@dueback/domain/api/stockChanges';
 import {
   EMPTY_STOCK,
@@ -8,7 +9,7 @@ import {listNewlyShortOrderIds} from '@dueback/domain/availability/stockChanges'
 import type {BusinessContext} from '../../context';
 import {insertOrderEvent} from '../orderEvents/orderEventRepository';
 import {lockItemStock} from './availabilityService';
-import {createShortageRefusal} from './shortageRefusal';
+import {describeShortOrders} from './describeShortOrders';
 import {lockOrCreateStockRows, markStockReduced} from './stockRepository';
 
 interface StockChange extends ShortageConfirmation {
@@ -72,7 +73,11 @@ export async function changeStock(
     ),
   );
   if (shortOrderIds.length > 0 && !change.confirmShortage) {
-    throw await createShortageRefusal(transaction, shortOrderIds);
+    const {message, ...details} = await describeShortOrders(
+      transaction,
+      shortOrderIds,
+    );
+    throw new ApiError('shortage_unconfirmed', message, details);
   }
   for (const locationId of locationIds) {
     if (

@@ -1,8 +1,8 @@
 import {listNewlyShortOrderIds} from '@dueback/domain/availability/stockChanges';
 import {groupBy} from '@dueback/domain/collections';
 
+import {describeShortOrders} from '../../stock/describeShortOrders';
 import {findReservationsByItem} from '../../stock/reservationRepository';
-import {createShortageRefusal} from '../../stock/shortageRefusal';
 import type {StockReduction} from './itemChanges';
 import type {ImportScope} from './itemImportRepository';
 
@@ -35,6 +35,6 @@ export async function findShortageWarning(
   if (orderIds.length === 0) {
     return null;
   }
-  const refusal = await createShortageRefusal(scope, orderIds);
-  return refusal.message;
+  const {message} = await describeShortOrders(scope, orderIds);
+  return message;
 }

@@ -1,4 +1,4 @@
-import {ApiError} from '@dueback/domain/api/errors';
+import type {OrderReference} from '@dueback/domain/api/planning';
 import {formatCount} from '@dueback/domain/text';
 
 import type {BusinessScope} from '../../context';
@@ -6,11 +6,18 @@ import {selectOrderReferencePage} from '../planning/orderReferenceRepository';
 
 const MAX_NAMED_ORDER_COUNT = 10;
 
+interface ShortOrdersDescription {
+  message: string;
+  orderCount: number;
+  /** The orders that `message` names. */
+  orders: OrderReference[];
+}
+
 /** Names the orders that a stock change leaves short. `orderIds` must not be empty. */
-export async function createShortageRefusal(
+export async function describeShortOrders(
   scope: BusinessScope,
   orderIds: readonly string[],
-): Promise<ApiError> {
+): Promise<ShortOrdersDescription> {
   const {data: orders} = await selectOrderReferencePage(scope, orderIds, {
     limit: MAX_NAMED_ORDER_COUNT,
   });
@@ -22,9 +29,9 @@ export async function createShortageRefusal(
     .join(', ');
   const omittedText =
     orderCount > orders.length ? ` and ${orderCount - orders.length} more` : '';
-  return new ApiError(
-    'shortage_unconfirmed',
-    `This leaves ${formatCount(orderCount, 'order')} short: ${names}${omittedText}.`,
-    {orderCount, orders},
-  );
+  return {
+    message: `This leaves ${formatCount(orderCount, 'order')} short: ${names}${omittedText}.`,
+    orderCount,
+    orders,
+  };
 }
