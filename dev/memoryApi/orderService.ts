@@ -20,13 +20,13 @@ import {
   type DraftSources,
 } from '@dueback/domain/orders/draft';
 import {editOrder} from '@dueback/domain/orders/edit';
+import {convertToRentableItem} from '@dueback/domain/orders/lines';
 import {assertStockAvailable} from '@dueback/domain/orders/stockCheck';
 import type {OrderRecord} from '@dueback/domain/orders/types';
 import {
   formatOrderNumber,
   incrementVersion,
 } from '@dueback/domain/orders/versioning';
-import {resolvePriceTiers} from '@dueback/domain/pricing/unitPrice';
 import {deriveTotalsChanges} from '@dueback/domain/reports/totalsChanges';
 
 import {publishOrderEvent} from './eventRoutes';
@@ -76,15 +76,9 @@ export function buildDraftSources(
   store: MemoryStore,
   locationId: string,
 ): DraftSources {
-  const items = store.items.map(item => ({
-    itemId: item.id,
-    name: item.name,
-    sku: item.sku,
-    depositAmount: item.depositAmount,
-    bufferMinutes: item.bufferMinutes,
-    active: item.active,
-    priceTiers: resolvePriceTiers(item.priceTiers, locationId),
-  }));
+  const items = store.items.map(item =>
+    convertToRentableItem(item, locationId),
+  );
   return {items, discounts: [], coupon: undefined, affiliate: undefined};
 }
 

@@ -1,7 +1,12 @@
+import type {Item} from '../api/catalogue';
 import {ApiError, createInputError, requireFound} from '../api/errors';
 import {groupBy, sumBy} from '../collections';
 import {MAX_AMOUNT, MAX_RENTAL_DAYS} from '../limits';
-import {calculateUnitPrice, hasPrice} from '../pricing/unitPrice';
+import {
+  calculateUnitPrice,
+  hasPrice,
+  resolvePriceTiers,
+} from '../pricing/unitPrice';
 import {DAY_MS} from '../time/constants';
 import type {RentalDuration, RentalPeriod} from '../time/rentalPeriod';
 import {getEpochMs} from '../time/zones';
@@ -16,6 +21,21 @@ export interface RentableItem extends ItemSnapshot {
 export interface LineRequest {
   itemId: string;
   qty: number;
+}
+
+export function convertToRentableItem(
+  item: Omit<Item, 'stock'>,
+  locationId: string,
+): RentableItem {
+  return {
+    itemId: item.id,
+    name: item.name,
+    sku: item.sku,
+    depositAmount: item.depositAmount,
+    bufferMinutes: item.bufferMinutes,
+    active: item.active,
+    priceTiers: resolvePriceTiers(item.priceTiers, locationId),
+  };
 }
 
 export function assertValidRentalPeriod(

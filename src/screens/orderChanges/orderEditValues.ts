@@ -1,13 +1,10 @@
-import type {Item} from '@dueback/domain/api/catalogue';
 import type {CustomerContact} from '@dueback/domain/api/customers';
 import type {EditOrderInput} from '@dueback/domain/api/orderInputs';
 import type {Order} from '@dueback/domain/api/orders';
 import {
   type LineRequest,
   mergeLineRequests,
-  type RentableItem,
 } from '@dueback/domain/orders/lines';
-import {resolvePriceTiers} from '@dueback/domain/pricing/unitPrice';
 import type {RentalPeriod} from '@dueback/domain/time/rentalPeriod';
 
 export interface OrderEditValues extends RentalPeriod {
@@ -50,16 +47,5 @@ export function buildEditInput(
     ...(endAt !== order.endAt && {endAt}),
     ...(hasLineChange && {lines}),
     ...(values.customer?.id !== order.customer?.id && {customerId}),
-  };
-}
-
-export function convertToRentableItem(
-  item: Item,
-  locationId: string,
-): RentableItem {
-  return {
-    ...item,
-    itemId: item.id,
-    priceTiers: resolvePriceTiers(item.priceTiers, locationId),
   };
 }

@@ -2,6 +2,7 @@ import {instantSchema} from '@dueback/domain/api/fields';
 import {editOrderSchema} from '@dueback/domain/api/orderInputs';
 import type {Order} from '@dueback/domain/api/orders';
 import {editOrder} from '@dueback/domain/orders/edit';
+import {convertToRentableItem} from '@dueback/domain/orders/lines';
 import type {OrderRecord} from '@dueback/domain/orders/types';
 import {getEpochMs} from '@dueback/domain/time/zones';
 import {useState} from 'react';
@@ -18,7 +19,6 @@ import {
 import {useOrderPreview} from '../orders/useOrderPreview';
 import {
   buildEditInput,
-  convertToRentableItem,
   getEditValues,
   type OrderEditValues,
 } from './orderEditValues';

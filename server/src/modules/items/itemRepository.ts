@@ -5,8 +5,10 @@ import type {
   UpdateItemInput,
 } from '@dueback/domain/api/catalogue';
 import type {Page} from '@dueback/domain/api/pagination';
-import type {RentableItem} from '@dueback/domain/orders/lines';
-import {resolvePriceTiers} from '@dueback/domain/pricing/unitPrice';
+import {
+  convertToRentableItem,
+  type RentableItem,
+} from '@dueback/domain/orders/lines';
 import type {Selectable} from 'kysely';
 
 import type {BusinessScope} from '../../context';
@@ -109,15 +111,16 @@ export async function findRentableItems(
   }
   const rows = await findItemRows(scope, itemIds);
   const tiersByItem = await findPriceTiersByItem(scope, itemIds, locationId);
-  return rows.map(row => ({
-    itemId: row.id,
-    name: row.name,
-    sku: row.sku,
-    depositAmount: row.depositAmount,
-    bufferMinutes: row.bufferMinutes,
-    active: Boolean(row.active),
-    priceTiers: resolvePriceTiers(tiersByItem.get(row.id) ?? [], locationId),
-  }));
+  return rows.map(row =>
+    convertToRentableItem(
+      {
+        ...row,
+        active: Boolean(row.active),
+        priceTiers: tiersByItem.get(row.id) ?? [],
+      },
+      locationId,
+    ),
+  );
 }
 
 export function lockItem(
