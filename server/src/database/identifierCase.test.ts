@@ -15,6 +15,17 @@ it('compiles table, column and alias names in snake_case', () => {
   );
 });
 
+it('gives only the columns of the outer query a camelCase alias', () => {
+  const {database} = server.context;
+  const query = database
+    .selectFrom(database.selectFrom('stock').select('itemId').as('ids'))
+    .select('itemId');
+
+  expect(query.compile().sql).toBe(
+    'select `item_id` as `itemId` from (select `item_id` from `stock`) as `ids`',
+  );
+});
+
 it('escapes a backtick in an identifier', () => {
   const query = sql.id('odd`Name');
 

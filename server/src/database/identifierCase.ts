@@ -3,10 +3,13 @@
  * CamelCasePlugin converts them too, but it copies each query tree and inspects each value.
  */
 import {
+  ColumnNode,
   type KyselyPlugin,
   MysqlDialect,
   MysqlQueryCompiler,
   type QueryCompiler,
+  ReferenceNode,
+  type SelectionNode,
   type UnknownRow,
 } from 'kysely';
 
@@ -38,6 +41,21 @@ export class SnakeCaseQueryCompiler extends MysqlQueryCompiler {
   protected override sanitizeIdentifier(identifier: string): string {
     return super.sanitizeIdentifier(convertToSnakeCase(identifier));
   }
+
+  /** Gives a result column its camelCase name as an alias, which spares `renameColumns` a copy of each row. */
+  protected override visitSelection(node: SelectionNode): void {
+    super.visitSelection(node);
+    const {selection} = node;
+    const isResultColumn = this.parentNode === this.nodeStack[0];
+    if (
+      isResultColumn &&
+      ReferenceNode.is(selection) &&
+      ColumnNode.is(selection.column)
+    ) {
+      const {name} = selection.column.column;
+      this.append(` as \`${super.sanitizeIdentifier(name)}\``);
+    }
+  }
 }
 
 export class SnakeCaseDialect extends MysqlDialect {
@@ -51,6 +69,9 @@ function renameColumns(rows: UnknownRow[]): UnknownRow[] {
     columnName,
     propertyName: convertToCamelCase(columnName),
   }));
+  if (columns.every(column => column.columnName === column.propertyName)) {
+    return rows;
+  }
   // V8 copies an object's layout at once, but turns a wide object that grows by computed keys into a hash table.
   const emptyRow = Object.fromEntries(
     columns.map(({propertyName}) => [propertyName, null]),
