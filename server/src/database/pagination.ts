@@ -23,7 +23,7 @@ interface PageableQuery<Row> {
   execute(): Promise<Row[]>;
 }
 
-interface PageOrder<Row> {
+export interface PageOrder<Row> {
   column: string;
   columnType: keyof typeof CURSOR_VALUE_SCHEMAS;
   /** Breaks ties in `column`. */
@@ -55,12 +55,12 @@ function decodeCursor(
   return {id: id.data, value: value.data};
 }
 
-/** Runs `query` with keyset pagination, so a page costs the same at any depth. */
-export async function selectPage<Row extends {id: string}>(
-  query: PageableQuery<Row>,
+/** Sorts `query` and limits it to the rows of one page, and one more that shows whether another page follows. */
+export function limitToPage<Query extends PageableQuery<unknown>>(
+  query: Query,
   {limit, cursor}: PageQuery,
-  order: PageOrder<NoInfer<Row>>,
-): Promise<Page<Row>> {
+  order: Omit<PageOrder<unknown>, 'getValue'>,
+): Query {
   const column = sql.ref(order.column);
   const idColumn = sql.ref(order.idColumn);
   let pageQuery = query
@@ -74,7 +74,18 @@ export async function selectPage<Row extends {id: string}>(
       sql<SqlBool>`(${column} ${operator} ${value} or (${column} = ${value} and ${idColumn} ${operator} ${id}))`,
     );
   }
-  const rows = await pageQuery.execute();
+  // These methods of Kysely's builder return the builder's own type.
+  return pageQuery as Query;
+}
+
+/** Runs `query` with keyset pagination, so a page costs the same at any depth. */
+export async function selectPage<Row extends {id: string}>(
+  query: PageableQuery<Row>,
+  pageQuery: PageQuery,
+  order: PageOrder<NoInfer<Row>>,
+): Promise<Page<Row>> {
+  const {limit} = pageQuery;
+  const rows = await limitToPage(query, pageQuery, order).execute();
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     data: rows.slice(0, limit),

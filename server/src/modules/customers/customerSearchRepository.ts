@@ -47,6 +47,23 @@ export function selectMatchingCustomerIds(
     .where(buildTermCondition('customerSearchTerms', search));
 }
 
+/** Stops counting at `maxCount`. */
+export async function countMatchingTerms(
+  scope: BusinessScope,
+  search: string,
+  maxCount: number,
+): Promise<number> {
+  const matches = selectMatchingCustomerIds(scope, search)
+    .clearSelect()
+    .select(sql`1`.as('placeholder'))
+    .limit(maxCount);
+  const {termCount} = await scope.database
+    .selectFrom(matches.as('matches'))
+    .select(sql<number>`count(*)`.as('termCount'))
+    .executeTakeFirstOrThrow();
+  return termCount;
+}
+
 /**
  * Returns the first matching term of the customer in `customerIdColumn`, or NULL. It is a scalar
  * subquery because the optimizer turns EXISTS into a join that reads every match before it sorts.

@@ -15,21 +15,13 @@ import {
 
 import type {BusinessScope} from '../../context';
 import type {Tables} from '../../database/tables';
-import {
-  selectFirstMatchingTerm,
-  selectMatchingCustomerIds,
-} from '../customers/customerSearchRepository';
+import {buildSearchCondition} from './orderSearchRepository';
 import {
   selectSummaryPage,
   type StoredOrderSummary,
 } from './orderSummaryRepository';
 
 const buildCondition = expressionBuilder<Tables, 'orders'>();
-
-/** With more matching customers, testing each order in list order fills a page sooner than joining them all. */
-const MAX_JOINED_CUSTOMER_COUNT = 1000;
-/** With more, looking up the terms of each order's customer costs less than collecting the matches first. */
-const MAX_COLLECTED_CUSTOMER_COUNT = 8000;
 
 /** The SQL form of `getOrderTab`, on indexed columns. */
 export function buildStatusCondition(
@@ -55,62 +47,6 @@ export function buildStatusCondition(
   }
 }
 
-async function buildSearchCondition(
-  scope: BusinessScope,
-  locationId: string,
-  search: string,
-): Promise<Expression<SqlBool>> {
-  const {database} = scope;
-  const referenceConditions = [
-    // The column is case-sensitive, and listing the usual spellings keeps its index usable.
-    buildCondition('orders.externalRef', 'in', [
-      search,
-      search.toUpperCase(),
-      search.toLowerCase(),
-    ]),
-  ];
-  const numberText = /^#?\s*(\d{1,15})$/.exec(search)?.[1];
-  if (numberText) {
-    referenceConditions.push(
-      buildCondition('orders.number', '=', Number(numberText)),
-    );
-  }
-  const customerIds = selectMatchingCustomerIds(scope, search);
-  const {matchCount} = await database
-    .selectFrom(
-      customerIds.limit(MAX_COLLECTED_CUSTOMER_COUNT + 1).as('matches'),
-    )
-    .select(sql<number>`count(*)`.as('matchCount'))
-    .executeTakeFirstOrThrow();
-  if (matchCount > MAX_COLLECTED_CUSTOMER_COUNT) {
-    const matchingTerm = selectFirstMatchingTerm('orders.customerId', search);
-    return buildCondition.or([
-      ...referenceConditions,
-      buildCondition(matchingTerm, 'is not', null),
-    ]);
-  }
-  if (matchCount > MAX_JOINED_CUSTOMER_COUNT) {
-    return buildCondition.or([
-      ...referenceConditions,
-      buildCondition('orders.customerId', 'in', customerIds),
-    ]);
-  }
-  // A union, because each branch can then use its own index.
-  const orderIds = database
-    .selectFrom('orders')
-    .select('id')
-    .where('locationId', '=', locationId);
-  const matches = referenceConditions.reduce(
-    (query, condition) => query.union(orderIds.where(condition)),
-    orderIds.where('customerId', 'in', customerIds),
-  );
-  return buildCondition(
-    'orders.id',
-    'in',
-    database.selectFrom(matches.as('matches')).select('id'),
-  );
-}
-
 export async function selectOrderPage(
   scope: BusinessScope,
   filter: OrderListQuery,
@@ -121,11 +57,6 @@ export async function selectOrderPage(
     buildCondition('orders.locationId', '=', filter.locationId),
     buildStatusCondition(filter.statusFilter, now),
   ];
-  if (filter.search) {
-    conditions.push(
-      await buildSearchCondition(scope, filter.locationId, filter.search),
-    );
-  }
   if (filter.itemId) {
     const reservingOrderIds = database
       .selectFrom('reservations')
@@ -134,6 +65,12 @@ export async function selectOrderPage(
       .where('itemId', '=', filter.itemId)
       .where('state', 'in', ['booked', 'out']);
     conditions.push(buildCondition('orders.id', 'in', reservingOrderIds));
+  }
+  // Last, because it selects its page among the orders that meet the other conditions.
+  if (filter.search) {
+    conditions.push(
+      await buildSearchCondition(scope, filter.search, conditions, filter),
+    );
   }
   // Nearly all orders are completed, so MySQL may choose an index that reads every active order first.
   const isCompletedTab =

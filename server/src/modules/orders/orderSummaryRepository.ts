@@ -3,11 +3,23 @@ import type {Page, PageQuery} from '@dueback/domain/api/pagination';
 import {type Expression, sql, type SqlBool} from 'kysely';
 
 import type {BusinessScope} from '../../context';
-import {selectPage} from '../../database/pagination';
+import {type PageOrder, selectPage} from '../../database/pagination';
 import type {Tables} from '../../database/tables';
 import {ORDER_HEADER_COLUMNS} from './orderRepository';
 
 export type StoredOrderSummary = Omit<OrderSummary, 'hasShortage'>;
+
+export function getListOrder(
+  direction: 'asc' | 'desc',
+): PageOrder<{listAt: Date}> {
+  return {
+    column: 'orders.listAt',
+    columnType: 'instant',
+    idColumn: 'orders.id',
+    direction,
+    getValue: row => row.listAt,
+  };
+}
 
 export async function selectSummaryPage(
   {database, businessId}: BusinessScope,
@@ -40,13 +52,7 @@ export async function selectSummaryPage(
     ])
     .where('orders.businessId', '=', businessId)
     .where(({and}) => and(conditions));
-  const page = await selectPage(query, pageQuery, {
-    column: 'orders.listAt',
-    columnType: 'instant',
-    idColumn: 'orders.id',
-    direction,
-    getValue: row => row.listAt,
-  });
+  const page = await selectPage(query, pageQuery, getListOrder(direction));
   // Object rest and spread on rows this wide cost more than the query does.
   const data = page.data.map(row => ({
     id: row.id,
