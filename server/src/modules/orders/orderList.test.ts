@@ -72,6 +72,26 @@ describe('tabs', () => {
   });
 });
 
+it('flags only the short orders among several for one item', async () => {
+  const {api, location, createItem, createConfirmedOrder} = await createStore(
+    server.apiUrl,
+  );
+  const item = await createItem({units: 2});
+  await createConfirmedOrder(item, {startHours: 24});
+  await createConfirmedOrder(item, {startHours: 72, qty: 2});
+  await api.put(`/items/${item.id}/stock`, {
+    stock: [{locationId: location.id, units: 1}],
+    confirmShortage: true,
+  });
+
+  const {data} = await api.get('/orders', {
+    locationId: location.id,
+    statusFilter: 'upcoming',
+  });
+
+  expect(data.map(order => order.hasShortage)).toEqual([false, true]);
+});
+
 describe('search', () => {
   it.each([
     '1001',

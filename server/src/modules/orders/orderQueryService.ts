@@ -16,7 +16,7 @@ import type {BusinessContext, StaffContext} from '../../context';
 import {readSnapshot} from '../../database/transaction';
 import {findCustomerContact} from '../customers/customerRepository';
 import {authorizeLocation} from '../locations/locationService';
-import {findBookedItemStock} from '../stock/availabilityService';
+import {findBookedItemStock} from '../stock/shortageRepository';
 import {countActiveOrders, selectOrderPage} from './orderListRepository';
 import {findOrder} from './orderRepository';
 import type {StoredOrderSummary} from './orderSummaryRepository';

@@ -16,7 +16,7 @@ import {findRentableItems} from '../items/itemRepository';
 import {listItems, requireItem} from '../items/itemService';
 import {getOrder} from '../orders/orderQueryService';
 import {changeOrder} from '../orders/orderService';
-import {findBookedItemStock} from '../stock/availabilityService';
+import {findBookedItemStock} from '../stock/shortageRepository';
 import {listLocationStock} from '../stock/stockService';
 
 const MAX_FIX_COUNT = 5;

@@ -17,7 +17,6 @@ import {max as findLatestDate} from 'date-fns/max';
 import type {BusinessContext} from '../../context';
 import {authorizeLocation} from '../locations/locationService';
 import {findReservationsByItem} from './reservationRepository';
-import {findContendedItems} from './shortageRepository';
 import {
   findStockedItems,
   getMaxBufferMinutes,
@@ -57,19 +56,6 @@ export async function lockItemStock(
     locationId,
     await lockStockRows(transaction, locationId, itemIds),
   );
-}
-
-/** Returns the stock of every item that the orders, all at `locationId`, have booked and that can be short. */
-export async function findBookedItemStock(
-  context: BusinessContext,
-  locationId: string,
-  orderIds: readonly string[],
-): Promise<ItemStock[]> {
-  const rows =
-    orderIds.length > 0
-      ? await findContendedItems(context, locationId, orderIds)
-      : [];
-  return [...(await attachReservations(context, locationId, rows)).values()];
 }
 
 interface AvailabilityRequest {

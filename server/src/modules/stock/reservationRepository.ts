@@ -1,9 +1,10 @@
 import type {Reservation} from '@dueback/domain/availability/availability';
 import {groupBy} from '@dueback/domain/collections';
-import {sql, type SqlBool} from 'kysely';
+import {type SelectQueryBuilder, sql, type SqlBool} from 'kysely';
 
 import type {BusinessScope} from '../../context';
 import {createId} from '../../database/ids';
+import type {Tables} from '../../database/tables';
 
 interface ReservationFilter {
   locationId: string;
@@ -15,14 +16,19 @@ interface ReservationFilter {
   startedBy?: Date;
 }
 
-export async function findReservationsByItem(
+type ReservationRow = Omit<Reservation, 'startMs' | 'endMs'> & {
+  startAt: Date;
+  endAt: Date;
+};
+
+export function selectReservations(
   {database, businessId}: BusinessScope,
   {locationId, itemIds, releasedAfter, startedBy}: ReservationFilter,
-): Promise<Map<string, Reservation[]>> {
+): SelectQueryBuilder<Tables, 'reservations', ReservationRow> {
   let query = database
     .selectFrom('reservations')
     .select([
-      'itemId',
+      'reservations.itemId',
       'orderId',
       'state',
       'qty',
@@ -36,13 +42,16 @@ export async function findReservationsByItem(
       sql<SqlBool>`(state = 'out' or end_at + interval buffer_minutes minute > ${releasedAfter})`,
     );
   if (itemIds) {
-    query = query.where('itemId', 'in', itemIds);
+    query = query.where('reservations.itemId', 'in', itemIds);
   }
   if (startedBy) {
     query = query.where('startAt', '<=', startedBy);
   }
-  const rows = await query.execute();
-  const reservations = rows.map(row => ({
+  return query;
+}
+
+export function mapReservationRow(row: ReservationRow): Reservation {
+  return {
     itemId: row.itemId,
     orderId: row.orderId,
     state: row.state,
@@ -50,8 +59,15 @@ export async function findReservationsByItem(
     startMs: row.startAt.getTime(),
     endMs: row.endAt.getTime(),
     bufferMinutes: row.bufferMinutes,
-  }));
-  return groupBy(reservations, reservation => reservation.itemId);
+  };
+}
+
+export async function findReservationsByItem(
+  scope: BusinessScope,
+  filter: ReservationFilter,
+): Promise<Map<string, Reservation[]>> {
+  const rows = await selectReservations(scope, filter).execute();
+  return groupBy(rows.map(mapReservationRow), ({itemId}) => itemId);
 }
 
 export async function insertReservations(
