@@ -109,8 +109,10 @@ export async function findRentableItems(
   if (itemIds.length === 0) {
     return [];
   }
-  const rows = await findItemRows(scope, itemIds);
-  const tiersByItem = await findPriceTiersByItem(scope, itemIds, locationId);
+  const [rows, tiersByItem] = await Promise.all([
+    findItemRows(scope, itemIds),
+    findPriceTiersByItem(scope, itemIds, locationId),
+  ]);
   return rows.map(row =>
     convertToRentableItem(
       {

@@ -22,6 +22,7 @@ import type {BusinessContext, BusinessScope, StaffContext} from '../../context';
 import {claimIdempotencyKey} from '../../database/idempotency';
 import {createId} from '../../database/ids';
 import {runTransaction} from '../../database/transaction';
+import {findCustomer} from '../customers/customerRepository';
 import {requireCustomer} from '../customers/customerService';
 import {findRentableItems} from '../items/itemRepository';
 import {findAffiliateByCode} from '../promotions/affiliateRepository';
@@ -75,20 +76,15 @@ export async function loadDraftSources(
     'locationId' | 'lines' | 'couponCode' | 'affiliateCode'
   >,
 ): Promise<DraftSources> {
-  return {
-    items: await findRentableItems(
-      scope,
-      input.locationId,
-      input.lines.map(line => line.itemId),
-    ),
-    discounts: await findActiveDiscounts(scope),
-    coupon: input.couponCode
-      ? await findCouponByCode(scope, input.couponCode)
-      : undefined,
-    affiliate: input.affiliateCode
-      ? await findAffiliateByCode(scope, input.affiliateCode)
-      : undefined,
-  };
+  const {locationId, lines, couponCode, affiliateCode} = input;
+  const itemIds = lines.map(line => line.itemId);
+  const [items, discounts, coupon, affiliate] = await Promise.all([
+    findRentableItems(scope, locationId, itemIds),
+    findActiveDiscounts(scope),
+    couponCode ? findCouponByCode(scope, couponCode) : undefined,
+    affiliateCode ? findAffiliateByCode(scope, affiliateCode) : undefined,
+  ]);
+  return {items, discounts, coupon, affiliate};
 }
 
 /** Creates a draft. It reserves nothing until it is paid or confirmed. */
@@ -96,10 +92,15 @@ export async function createOrder(
   context: StaffContext,
   input: CreateOrderInput,
 ): Promise<Order> {
+  // These reads take no lock, so they run concurrently instead of on the transaction's one connection.
+  const [orderContext, sources, customer] = await Promise.all([
+    loadOrderContext(context, input.locationId),
+    loadDraftSources(context, input),
+    input.customerId ? findCustomer(context, input.customerId) : undefined,
+  ]);
   const record = await runTransaction(context, async transaction => {
     const orderId = createId();
     const repeatedOrderId = await claimIdempotencyKey(transaction, orderId);
-    const orderContext = await loadOrderContext(transaction, input.locationId);
     if (repeatedOrderId) {
       return requireFound(
         await lockOrder(transaction, repeatedOrderId),
@@ -107,14 +108,9 @@ export async function createOrder(
       );
     }
     if (input.customerId) {
-      await requireCustomer(transaction, input.customerId);
+      requireFound(customer, 'Customer');
     }
-    const current = createCounterOrder(
-      orderId,
-      input,
-      await loadDraftSources(transaction, input),
-      orderContext,
-    );
+    const current = createCounterOrder(orderId, input, sources, orderContext);
     return saveOrder(transaction, {previous: null, current, orderContext});
   });
   return buildOrderResponse(context, record);
