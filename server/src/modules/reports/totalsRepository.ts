@@ -7,7 +7,13 @@ import type {
   MeasureName,
   Measures,
 } from '@dueback/domain/reports/measures';
-import {type AliasedRawBuilder, type SelectQueryBuilder, sql} from 'kysely';
+import {
+  type AliasedRawBuilder,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
 
 import type {BusinessScope} from '../../context';
 import type {Tables} from '../../database/tables';
@@ -20,12 +26,21 @@ import {
 } from './totalsRows';
 
 const MAX_ROWS_PER_INSERT = 2000;
+const MEASURE_INCREMENTS = Object.fromEntries(
+  MEASURE_NAMES.map(name => [
+    name,
+    sql`${sql.ref(name)} + values(${sql.ref(name)})`,
+  ]),
+);
 const PROMOTION_MEASURES = [
   'orderCount',
   'netSales',
   'discountAmount',
   'commission',
 ] as const;
+
+/** Groups by sorting. For thousands of groups, that is faster than the default temporary table. */
+export const SORTED_GROUPING_HINT = sql`sql_big_result`;
 
 export interface TotalsFilter extends DateRange {
   /** The requested location, if any. */
@@ -48,14 +63,7 @@ export async function addToTotals(
     await database
       .insertInto('reportTotals')
       .values(rows.slice(index, index + MAX_ROWS_PER_INSERT))
-      .onDuplicateKeyUpdate(
-        Object.fromEntries(
-          MEASURE_NAMES.map(name => [
-            name,
-            sql`${sql.ref(name)} + values(${sql.ref(name)})`,
-          ]),
-        ),
-      )
+      .onDuplicateKeyUpdate(MEASURE_INCREMENTS)
       .execute();
   }
 }
@@ -84,6 +92,11 @@ function listLocationIds(dimension: Dimension, filter: TotalsFilter): string[] {
     : filter.locations.map(({id}) => id);
 }
 
+/** With BETWEEN, MySQL would parse both bounds again for each row. */
+function buildDateCondition({from, to}: DateRange): RawBuilder<SqlBool> {
+  return sql`(start_date >= ${from} and start_date <= ${to})`;
+}
+
 function selectRange(
   scope: BusinessScope,
   dimension: Dimension,
@@ -91,10 +104,10 @@ function selectRange(
 ): SelectQueryBuilder<Tables, 'reportTotals', object> {
   return selectDimension(scope, dimension)
     .where('locationId', 'in', listLocationIds(dimension, filter))
-    .where(({and, between, eb, or}) =>
+    .where(({and, eb, or}) =>
       or(
-        splitRangeByPeriod(filter).map(({period, from, to}) =>
-          and([eb('period', '=', period), between('startDate', from, to)]),
+        splitRangeByPeriod(filter).map(part =>
+          and([eb('period', '=', part.period), buildDateCondition(part)]),
         ),
       ),
     );
@@ -107,6 +120,7 @@ export function sumTotalsByGroup<Name extends MeasureName>(
   names: readonly Name[],
 ): Promise<GroupTotals<Name>[]> {
   return selectRange(scope, dimension, filter)
+    .modifyFront(SORTED_GROUPING_HINT)
     .select('groupKey')
     .select(buildSums(names))
     .groupBy('groupKey')
@@ -139,7 +153,7 @@ export function sumTotalsByDate<Name extends MeasureName>(
   return selectDimension(scope, dimension)
     .where('locationId', 'in', listLocationIds(dimension, filter))
     .where('period', '=', 'day')
-    .where(({between}) => between('startDate', filter.from, filter.to))
+    .where(buildDateCondition(filter))
     .select('startDate as groupKey')
     .select(buildSums(names))
     .groupBy('startDate')

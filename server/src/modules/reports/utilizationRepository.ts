@@ -2,7 +2,7 @@ import {MINUTE_MS} from '@dueback/domain/time/constants';
 import {type RawBuilder, sql} from 'kysely';
 
 import type {BusinessScope} from '../../context';
-import {selectDimension} from './totalsRepository';
+import {selectDimension, SORTED_GROUPING_HINT} from './totalsRepository';
 
 /** The half-open interval over which one location's utilization is measured. */
 export interface LocationInterval {
@@ -45,6 +45,7 @@ export async function sumStockByItem(
   );
   const rows = await database
     .selectFrom('stock')
+    .modifyFront(SORTED_GROUPING_HINT)
     .select([
       'itemId',
       sql<number>`sum(units)`.as('unitCount'),
@@ -74,6 +75,7 @@ export async function sumOutstandingMinutesByItem(
   );
   const rows = await database
     .selectFrom('reservations')
+    .modifyFront(SORTED_GROUPING_HINT)
     .select([
       'itemId',
       sql<number>`sum(qty * greatest(0, ${minutes}))`.as('minutes'),
