@@ -66,6 +66,24 @@ describe("a customer's history", () => {
     expect((await getSummary()).lateReturnCount).toBe(0);
   });
 
+  it('does not count a late check-in with an earlier return time as late', async () => {
+    await store.checkInOrder(
+      await store.createOutOrder(item, {customerId, ...LATE_PERIOD}),
+      {returnedAt: store.getInstant(-4)},
+    );
+
+    expect((await getSummary()).lateReturnCount).toBe(0);
+  });
+
+  it('counts a late return while other units are still out', async () => {
+    await store.checkInOrder(
+      await store.createOutOrder(item, {customerId, qty: 2, ...LATE_PERIOD}),
+      {qty: 1},
+    );
+
+    expect((await getSummary()).lateReturnCount).toBe(1);
+  });
+
   it('omits orders where the user does not work', async () => {
     await createReturnedOrder();
     const {api} = await createStaffAtOtherLocation();

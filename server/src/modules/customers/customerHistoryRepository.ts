@@ -1,13 +1,18 @@
 import type {CustomerSummary} from '@dueback/domain/api/customers';
-import {sql} from 'kysely';
+import {type RawBuilder, sql, type SqlBool} from 'kysely';
 
 import type {BusinessScope} from '../../context';
 
-/** A swap is not a return. */
-const HAS_LATE_RETURN = sql`exists (
-  select 1 from unit_returns
-  where unit_returns.order_id = orders.id and replacement_item_id is null
-    and timestampdiff(minute, orders.end_at, returned_at) > locations.late_grace_minutes)`;
+function buildLateCondition(instant: RawBuilder<unknown>): RawBuilder<SqlBool> {
+  return sql`timestampdiff(minute, orders.end_at, ${instant}) > locations.late_grace_minutes`;
+}
+
+/** A swap is not a return. The returns of an order that closed in time are not read. */
+const HAS_LATE_RETURN = sql`(
+  (closed_at is null or ${buildLateCondition(sql`closed_at`)}) and exists (
+    select 1 from unit_returns
+    where unit_returns.order_id = orders.id and replacement_item_id is null
+      and ${buildLateCondition(sql`returned_at`)}))`;
 
 /** `locationIds` must not be empty; undefined means every location. */
 export function summarizeCustomerOrders(
