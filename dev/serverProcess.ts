@@ -2,16 +2,20 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {createInterface} from 'node:readline';
 
-/** Node arguments, relative to the repository root. `built` needs `npm run server:build` first. */
-const ARGUMENTS_BY_ENTRY = {
-  built: ['--max-old-space-size=512', 'server/dist/main.js'],
-  source: ['--import', 'tsx', 'server/src/main.ts'],
+import manifest from '../package.json';
+
+/** Paths are relative to the repository root. `built` needs `npm run server:build` first. */
+const COMMAND_BY_ENTRY = {
+  // Unlike npm, `env` replaces itself with the server, so the child's pid is the server's.
+  built: ['env', ...manifest.scripts['server:start'].split(' ')],
+  source: [process.execPath, '--import', 'tsx', 'server/src/main.ts'],
   simulation: [
+    process.execPath,
     '--import',
     'tsx',
     'dev/simulation/infrastructure/serverMain.ts',
   ],
-};
+} as const;
 
 export interface ServerProcess {
   apiUrl: string;
@@ -24,9 +28,10 @@ export interface ServerProcess {
 /** Runs the server in a child process, and resolves once it listens. */
 export async function startServerProcess(
   environment: Record<string, string>,
-  entry: keyof typeof ARGUMENTS_BY_ENTRY,
+  entry: keyof typeof COMMAND_BY_ENTRY,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ARGUMENTS_BY_ENTRY[entry], {
+  const [executable, ...commandArguments] = COMMAND_BY_ENTRY[entry];
+  const child = spawn(executable, commandArguments, {
     env: {...process.env, ...environment},
     stdio: ['ignore', 'pipe', 'inherit'],
   });

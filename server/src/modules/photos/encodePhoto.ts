@@ -1,4 +1,5 @@
 import {createInputError} from '@dueback/domain/api/errors';
+import createConcurrencyLimit from 'p-limit';
 import sharp from 'sharp';
 
 const MAX_INPUT_MEGAPIXELS = 80;
@@ -8,6 +9,9 @@ const RASTER_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif'];
 
 // No photo is processed twice, so the operation cache would only hold memory.
 sharp.cache(false);
+// Each photo in progress holds tens of megabytes, so photos are encoded one at a time, on two threads.
+sharp.concurrency(2);
+const runSerially = createConcurrencyLimit(1);
 
 function rejectUnreadablePhoto(): never {
   throw createInputError(
@@ -39,13 +43,12 @@ export async function encodePhoto(content: Buffer): Promise<Buffer> {
       `This photo is larger than ${MAX_INPUT_MEGAPIXELS} megapixels. Choose a smaller one.`,
     );
   }
-  return image
+  const pipeline = image
     .resize(MAX_OUTPUT_EDGE_PIXELS, MAX_OUTPUT_EDGE_PIXELS, {
       fit: 'inside',
       withoutEnlargement: true,
     })
     .flatten({background: 'white'})
-    .jpeg()
-    .toBuffer()
-    .catch(rejectUnreadablePhoto);
+    .jpeg();
+  return runSerially(() => pipeline.toBuffer()).catch(rejectUnreadablePhoto);
 }
