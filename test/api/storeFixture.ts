@@ -84,17 +84,19 @@ export async function createStore(
     });
   }
 
-  const createDraft = (
+  const buildDraft = (
     item,
     {qty = 1, startHours = 0, endHours = startHours + 24, ...fields} = {},
-  ) =>
-    api.post('/orders', {
-      locationId: location.id,
-      startAt: getInstant(startHours),
-      endAt: getInstant(endHours),
-      lines: [{itemId: item.id, qty}],
-      ...fields,
-    });
+  ) => ({
+    locationId: location.id,
+    startAt: getInstant(startHours),
+    endAt: getInstant(endHours),
+    lines: [{itemId: item.id, qty}],
+    ...fields,
+  });
+
+  const createDraft = (item, options) =>
+    api.post('/orders', buildDraft(item, options));
 
   const payOrder = (order, fields = {}) =>
     api.post('/payments', buildPayment(order, fields));
@@ -132,6 +134,7 @@ export async function createStore(
     getInstant,
     createLocation,
     createItem,
+    buildDraft,
     createDraft,
     payOrder,
     createConfirmedOrder,

@@ -10,8 +10,8 @@ const RETRY_JITTER_MS = 20;
  * Runs `operation` with a copy of `context` whose `database` is a transaction.
  * A deadlock runs it again, so it must have no effect outside the database.
  *
- * Lock in this order: idempotency key, order, reader, stock rows by item id,
- * coupon, order counter, report totals by key, event counter.
+ * Lock in this order: idempotency key, order, customer, reader, stock rows by
+ * item id, coupon, order counter, report totals by key, event counter.
  */
 export async function runTransaction<
   Context extends {database: Database},

@@ -94,6 +94,7 @@ export async function findCustomersByContact(
   return [...emailMatches, ...phoneMatches];
 }
 
+/** Call it before attaching a customer to an order, so that a concurrent erasure cannot miss that order. */
 export function lockCustomer(
   scope: BusinessScope,
   id: string,

@@ -22,8 +22,7 @@ import type {BusinessContext, BusinessScope, StaffContext} from '../../context';
 import {claimIdempotencyKey} from '../../database/idempotency';
 import {createId} from '../../database/ids';
 import {runTransaction} from '../../database/transaction';
-import {findCustomer} from '../customers/customerRepository';
-import {requireCustomer} from '../customers/customerService';
+import {lockCustomer} from '../customers/customerRepository';
 import {findRentableItems} from '../items/itemRepository';
 import {findAffiliateByCode} from '../promotions/affiliateRepository';
 import {findCouponByCode} from '../promotions/couponRepository';
@@ -93,10 +92,9 @@ export async function createOrder(
   input: CreateOrderInput,
 ): Promise<Order> {
   // These reads take no lock, so they run concurrently instead of on the transaction's one connection.
-  const [orderContext, sources, customer] = await Promise.all([
+  const [orderContext, sources] = await Promise.all([
     loadOrderContext(context, input.locationId),
     loadDraftSources(context, input),
-    input.customerId ? findCustomer(context, input.customerId) : undefined,
   ]);
   const record = await runTransaction(context, async transaction => {
     const orderId = createId();
@@ -108,7 +106,10 @@ export async function createOrder(
       );
     }
     if (input.customerId) {
-      requireFound(customer, 'Customer');
+      requireFound(
+        await lockCustomer(transaction, input.customerId),
+        'Customer',
+      );
     }
     const current = createCounterOrder(orderId, input, sources, orderContext);
     return saveOrder(transaction, {previous: null, current, orderContext});
@@ -123,7 +124,10 @@ export function updateOrder(
 ): Promise<Order> {
   return changeOrder(context, id, async (order, orderContext, transaction) => {
     if (input.customerId && input.customerId !== order.customerId) {
-      await requireCustomer(transaction, input.customerId);
+      requireFound(
+        await lockCustomer(transaction, input.customerId),
+        'Customer',
+      );
     }
     const itemIds = (input.lines ?? []).map(line => line.itemId);
     return editOrder(

@@ -29,6 +29,7 @@ import type {StorefrontContext} from '../apiKeys/apiKeyService';
 import {
   findCustomersByContact,
   insertCustomers,
+  lockCustomer,
 } from '../customers/customerRepository';
 import {loadOrderContext} from '../orders/orderContext';
 import {buildOrderResponse, getOrder} from '../orders/orderQueryService';
@@ -94,7 +95,7 @@ async function findOrCreateCustomerId(
     email: customer.email,
     phone: null,
   });
-  if (match) {
+  if (match && (await lockCustomer(transaction, match.id))) {
     return match.id;
   }
   const id = createId();
