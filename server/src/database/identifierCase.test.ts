@@ -26,6 +26,17 @@ it('gives only the columns of the outer query a camelCase alias', () => {
   );
 });
 
+it('sorts a union by a column with a compound name', async () => {
+  const itemIds = server.context.database.selectFrom('stock').select('itemId');
+
+  const rows = await itemIds
+    .union(sql`select 'a'`)
+    .orderBy('itemId')
+    .execute();
+
+  expect(rows).toEqual([{itemId: 'a'}]);
+});
+
 it('escapes a backtick in an identifier', () => {
   const query = sql.id('odd`Name');
 

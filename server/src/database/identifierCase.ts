@@ -10,6 +10,7 @@ import {
   type QueryCompiler,
   ReferenceNode,
   type SelectionNode,
+  type SelectQueryNode,
   type UnknownRow,
 } from 'kysely';
 
@@ -42,13 +43,18 @@ export class SnakeCaseQueryCompiler extends MysqlQueryCompiler {
     return super.sanitizeIdentifier(convertToSnakeCase(identifier));
   }
 
+  /** An outer query, and a union's ORDER BY, refer to a column by its snake_case name. */
+  private canAliasSelection(): boolean {
+    const query = this.parentNode as SelectQueryNode;
+    return query === this.nodeStack[0] && !query.setOperations;
+  }
+
   /** Gives a result column its camelCase name as an alias, which spares `renameColumns` a copy of each row. */
   protected override visitSelection(node: SelectionNode): void {
     super.visitSelection(node);
     const {selection} = node;
-    const isResultColumn = this.parentNode === this.nodeStack[0];
     if (
-      isResultColumn &&
+      this.canAliasSelection() &&
       ReferenceNode.is(selection) &&
       ColumnNode.is(selection.column)
     ) {
