@@ -10,7 +10,7 @@ import {
   selectFirstMatchingTerm,
   selectMatchingCustomerIds,
 } from '../customers/customerSearchRepository';
-import {getListOrder} from './orderSummaryRepository';
+import {getListSortOrder} from './orderSummaryRepository';
 
 const buildCondition = expressionBuilder<Tables, 'orders'>();
 
@@ -19,7 +19,7 @@ const MAX_JOINED_TERM_COUNT = 1200;
 /** With more, looking up the terms of each order's customer costs less than collecting the matches first. */
 const MAX_COLLECTED_TERM_COUNT = 8000;
 
-function buildReferenceCondition(search: string): Expression<SqlBool> {
+function buildReferenceConditions(search: string): Expression<SqlBool>[] {
   // The column is case-sensitive, and listing the usual spellings keeps its index usable.
   const externalRefCondition = buildCondition('orders.externalRef', 'in', [
     search,
@@ -28,8 +28,11 @@ function buildReferenceCondition(search: string): Expression<SqlBool> {
   ]);
   const numberText = /^#?\s*(\d{1,15})$/.exec(search)?.[1];
   return numberText
-    ? externalRefCondition.or('orders.number', '=', Number(numberText))
-    : externalRefCondition;
+    ? [
+        externalRefCondition,
+        buildCondition('orders.number', '=', Number(numberText)),
+      ]
+    : [externalRefCondition];
 }
 
 /** The three forms match the same orders, and differ in their query plans. */
@@ -68,20 +71,23 @@ export async function buildSearchCondition(
   conditions: readonly Expression<SqlBool>[],
   listQuery: OrderListQuery,
 ): Promise<Expression<SqlBool>> {
-  const {database} = scope;
+  const {database, businessId} = scope;
   const orderIds = database.selectFrom('orders').select('id');
   const customerMatches = limitToPage(
     orderIds
       .where(buildCondition.and(conditions))
       .where(await buildCustomerCondition(scope, search)),
     listQuery,
-    getListOrder(getListDirection(listQuery.statusFilter)),
+    getListSortOrder(getListDirection(listQuery.statusFilter)),
   );
   // A union, because each branch can then use its own index.
-  const matches = database
-    .selectFrom(customerMatches.as('customerMatches'))
-    .select('id')
-    .union(orderIds.where(buildReferenceCondition(search)));
+  const matches = buildReferenceConditions(search).reduce(
+    (query, condition) =>
+      query.union(
+        orderIds.where('businessId', '=', businessId).where(condition),
+      ),
+    database.selectFrom(customerMatches.as('customerMatches')).select('id'),
+  );
   return buildCondition(
     'orders.id',
     'in',

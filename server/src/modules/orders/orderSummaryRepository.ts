@@ -9,7 +9,7 @@ import {ORDER_HEADER_COLUMNS} from './orderRepository';
 
 export type StoredOrderSummary = Omit<OrderSummary, 'hasShortage'>;
 
-export function getListOrder(
+export function getListSortOrder(
   direction: 'asc' | 'desc',
 ): PageOrder<{listAt: Date}> {
   return {
@@ -52,7 +52,7 @@ export async function selectSummaryPage(
     ])
     .where('orders.businessId', '=', businessId)
     .where(({and}) => and(conditions));
-  const page = await selectPage(query, pageQuery, getListOrder(direction));
+  const page = await selectPage(query, pageQuery, getListSortOrder(direction));
   // Object rest and spread on rows this wide cost more than the query does.
   const data = page.data.map(row => ({
     id: row.id,
