@@ -1,3 +1,4 @@
+import {sumBy} from '@dueback/domain/collections';
 import bwipjs from 'bwip-js/node';
 
 import type {Pdf} from './renderPdf';
@@ -22,7 +23,7 @@ export function drawBarcode(
   {x, y, width, height}: Box,
 ): void {
   const moduleCounts = encodeCode128(text);
-  const moduleWidth = width / moduleCounts.reduce((sum, count) => sum + count);
+  const moduleWidth = width / sumBy(moduleCounts, count => count);
   let offsetX = 0;
   for (const [index, moduleCount] of moduleCounts.entries()) {
     if (index % 2 === 0) {

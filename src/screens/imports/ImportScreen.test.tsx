@@ -79,7 +79,7 @@ it("asks before importing another currency's amounts", async () => {
   expect(apiStub.getRequests(ROUTE)).toHaveLength(1);
 });
 
-it('waits longer for an import than the server lets it run', async () => {
+it('waits two minutes for an import', async () => {
   const apiStub = await chooseFile([RESULT]);
 
   await screen.findByRole('button', {name: 'Import 1 item'});

@@ -19,7 +19,7 @@ const PROCESS_URL = new URL(
   import.meta.url,
 );
 
-const runSerially = createConcurrencyLimit(1);
+const limitConcurrency = createConcurrencyLimit(1);
 
 async function runImportProcess(
   message: ImportMessage,
@@ -72,7 +72,7 @@ export function importFile(
   timeoutMs = MAX_IMPORT_DURATION_MS,
 ): Promise<ImportResult> {
   const {databaseUrl} = config;
-  return runSerially(() =>
+  return limitConcurrency(() =>
     runImportProcess(
       {databaseUrl, businessId, currentTime: getCurrentTime(), request},
       timeoutMs,

@@ -11,7 +11,7 @@ const RASTER_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif'];
 sharp.cache(false);
 // Each photo in progress holds tens of megabytes, so photos are encoded one at a time, on two threads.
 sharp.concurrency(2);
-const runSerially = createConcurrencyLimit(1);
+const limitConcurrency = createConcurrencyLimit(1);
 
 function rejectUnreadablePhoto(): never {
   throw createInputError(
@@ -50,5 +50,7 @@ export async function encodePhoto(content: Buffer): Promise<Buffer> {
     })
     .flatten({background: 'white'})
     .jpeg();
-  return runSerially(() => pipeline.toBuffer()).catch(rejectUnreadablePhoto);
+  return limitConcurrency(() => pipeline.toBuffer()).catch(
+    rejectUnreadablePhoto,
+  );
 }
