@@ -21,7 +21,7 @@ import {findPriceTiersByItem} from './priceTierRepository';
 
 const DUPLICATE_SKU_MESSAGE = 'Another item already has this SKU.';
 
-async function attachTiersAndStock(
+export async function attachTiersAndStock(
   scope: BusinessScope,
   rows: Selectable<Tables['items']>[],
   locationId?: string,
@@ -49,10 +49,10 @@ async function attachTiersAndStock(
   }));
 }
 
-export async function selectItemPage(
+export function selectItemRowPage(
   scope: BusinessScope,
   filter: ItemListQuery,
-): Promise<Page<Item>> {
+): Promise<Page<Selectable<Tables['items']>>> {
   let query = scope.database
     .selectFrom('items')
     .selectAll()
@@ -71,7 +71,14 @@ export async function selectItemPage(
       builder('name', 'like', pattern).or('sku', 'like', pattern),
     );
   }
-  const page = await selectPage(query, filter, NAME_ORDER);
+  return selectPage(query, filter, NAME_ORDER);
+}
+
+export async function selectItemPage(
+  scope: BusinessScope,
+  filter: ItemListQuery,
+): Promise<Page<Item>> {
+  const page = await selectItemRowPage(scope, filter);
   return {
     ...page,
     data: await attachTiersAndStock(scope, page.data, filter.locationId),

@@ -7,6 +7,7 @@ import {
   type UpdateItemInput,
 } from '@dueback/domain/api/catalogue';
 import {createInputError, requireFound} from '@dueback/domain/api/errors';
+import type {Location} from '@dueback/domain/api/locations';
 import type {Page} from '@dueback/domain/api/pagination';
 import {assertValidRentalPeriod} from '@dueback/domain/orders/lines';
 import {
@@ -15,7 +16,10 @@ import {
   type PriceTier,
   resolvePriceTiers,
 } from '@dueback/domain/pricing/unitPrice';
-import {calculateRentalDuration} from '@dueback/domain/time/rentalPeriod';
+import {
+  calculateRentalDuration,
+  type RentalPeriod,
+} from '@dueback/domain/time/rentalPeriod';
 
 import type {BusinessContext, BusinessScope} from '../../context';
 import {createId} from '../../database/ids';
@@ -27,12 +31,17 @@ import {
   requireLocation,
 } from '../locations/locationService';
 import {deleteItemPhoto} from '../photos/photoRepository';
-import {calculateItemAvailability} from '../stock/availabilityService';
 import {
+  countAvailableUnits,
+  findItemReservations,
+} from '../stock/availabilityService';
+import {
+  attachTiersAndStock,
   findItem,
   insertItem,
   lockItem,
   selectItemPage,
+  selectItemRowPage,
   updateItemRow,
 } from './itemRepository';
 import {replacePriceTiers} from './priceTierRepository';
@@ -42,6 +51,48 @@ export async function requireItem(
   id: string,
 ): Promise<Item> {
   return requireFound(await findItem(scope, id), 'Item');
+}
+
+async function listItemsForPeriod(
+  context: BusinessContext,
+  query: ItemListQuery,
+  {id: locationId, timezone}: Location,
+  period: RentalPeriod,
+): Promise<Page<Item>> {
+  const request = {locationId, period, now: context.getCurrentTime()};
+  const page = await selectItemRowPage(context, query);
+  const [items, reservationsByItem] = await Promise.all([
+    attachTiersAndStock(context, page.data, locationId),
+    findItemReservations(
+      context,
+      request,
+      page.data.map(({id, bufferMinutes}) => ({itemId: id, bufferMinutes})),
+    ),
+  ]);
+  const availability = countAvailableUnits(
+    items.map(item => ({
+      itemId: item.id,
+      bufferMinutes: item.bufferMinutes,
+      units: item.stock[0]?.units ?? 0,
+    })),
+    reservationsByItem,
+    request,
+  );
+  const duration = calculateRentalDuration(
+    period.startAt,
+    period.endAt,
+    timezone,
+  );
+  const data = items.map((item, index) => {
+    const priceTiers = resolvePriceTiers(item.priceTiers, locationId);
+    return Object.assign(item, {
+      availableUnits: availability[index]?.availableUnits,
+      unitPrice: hasPrice(priceTiers)
+        ? calculateUnitPrice(priceTiers, duration)
+        : null,
+    });
+  });
+  return {...page, data};
 }
 
 /** With a location and a period, each item also has `availableUnits` and `unitPrice`. */
@@ -70,29 +121,7 @@ export async function listItems(
   }
   const period = {startAt: from, endAt: to};
   assertValidRentalPeriod(period, 'to');
-
-  const page = await selectItemPage(context, query);
-  const availability = await calculateItemAvailability(
-    context,
-    location.id,
-    page.data.map(item => ({
-      itemId: item.id,
-      bufferMinutes: item.bufferMinutes,
-      units: item.stock[0]?.units ?? 0,
-    })),
-    period,
-  );
-  const duration = calculateRentalDuration(from, to, location.timezone);
-  const data = page.data.map((item, index) => {
-    const priceTiers = resolvePriceTiers(item.priceTiers, location.id);
-    return Object.assign(item, {
-      availableUnits: availability[index]?.availableUnits,
-      unitPrice: hasPrice(priceTiers)
-        ? calculateUnitPrice(priceTiers, duration)
-        : null,
-    });
-  });
-  return {...page, data};
+  return listItemsForPeriod(context, query, location, period);
 }
 
 /** An uploaded photo belongs to one item and is deleted with it, so no other item may refer to it. */

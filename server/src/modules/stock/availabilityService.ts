@@ -82,7 +82,8 @@ function findCompetingReservations(
   });
 }
 
-function countAvailableUnits(
+/** Returns one entry for each of `items`, in the same order. */
+export function countAvailableUnits(
   items: readonly StockedItem[],
   reservationsByItem: ReadonlyMap<string, Reservation[]>,
   {period, now}: AvailabilityRequest,
@@ -98,22 +99,34 @@ function countAvailableUnits(
   }));
 }
 
-/** Returns one entry for each of `items`, in the same order. */
+/** Returns the reservations that `countAvailableUnits` needs for `items`. */
+export async function findItemReservations(
+  context: BusinessContext,
+  request: AvailabilityRequest,
+  items: readonly Omit<StockedItem, 'units'>[],
+): Promise<Map<string, Reservation[]>> {
+  if (items.length === 0) {
+    return new Map();
+  }
+  return findCompetingReservations(
+    context,
+    request,
+    Math.max(...items.map(item => item.bufferMinutes)),
+    items.map(item => item.itemId),
+  );
+}
+
 export async function calculateItemAvailability(
   context: BusinessContext,
   locationId: string,
   items: readonly StockedItem[],
   period: RentalPeriod,
 ): Promise<ItemAvailability[]> {
-  if (items.length === 0) {
-    return [];
-  }
   const request = {locationId, period, now: context.getCurrentTime()};
-  const reservationsByItem = await findCompetingReservations(
+  const reservationsByItem = await findItemReservations(
     context,
     request,
-    Math.max(...items.map(item => item.bufferMinutes)),
-    items.map(item => item.itemId),
+    items,
   );
   return countAvailableUnits(items, reservationsByItem, request);
 }

@@ -1,16 +1,17 @@
 import {ApiError} from '@dueback/domain/api/errors';
 import type {ShortageConfirmation} from '@dueback/domain/api/stockChanges';
-import {
-  EMPTY_STOCK,
-  type ItemStock,
-} from '@dueback/domain/availability/availability';
+import type {ItemStock} from '@dueback/domain/availability/availability';
 import {listNewlyShortOrderIds} from '@dueback/domain/availability/stockChanges';
 
 import type {BusinessContext} from '../../context';
 import {insertOrderEvent} from '../orderEvents/orderEventRepository';
-import {lockItemStock} from './availabilityService';
 import {describeShortOrders} from './describeShortOrders';
-import {lockOrCreateStockRows, markStockReduced} from './stockRepository';
+import {findReservationsByLocation} from './reservationRepository';
+import {
+  findStockEntriesByItem,
+  lockOrCreateStockRows,
+  markStockReduced,
+} from './stockRepository';
 
 interface StockChange extends ShortageConfirmation {
   itemId: string;
@@ -23,12 +24,17 @@ async function readLockedStock(
   transaction: BusinessContext,
   {itemId, locationIds}: StockChange,
 ): Promise<StockLookup> {
-  const stockByLocation = new Map<string, ItemStock | undefined>();
-  for (const locationId of locationIds) {
-    const stockByItem = await lockItemStock(transaction, locationId, [itemId]);
-    stockByLocation.set(locationId, stockByItem.get(itemId));
-  }
-  return locationId => stockByLocation.get(locationId) ?? EMPTY_STOCK;
+  const entriesByItem = await findStockEntriesByItem(transaction, [itemId]);
+  const entries = entriesByItem.get(itemId) ?? [];
+  const reservationsByLocation = await findReservationsByLocation(
+    transaction,
+    locationIds,
+    {itemIds: [itemId], releasedAfter: transaction.getCurrentTime()},
+  );
+  return locationId => ({
+    units: entries.find(entry => entry.locationId === locationId)?.units ?? 0,
+    reservations: reservationsByLocation.get(locationId) ?? [],
+  });
 }
 
 /**

@@ -7,7 +7,6 @@ import {createId} from '../../database/ids';
 import type {Tables} from '../../database/tables';
 
 interface ReservationFilter {
-  locationId: string;
   /** All items when omitted. Must not be empty. */
   itemIds?: readonly string[];
   /** Omits reservations that are certain to be released by this instant. */
@@ -21,9 +20,11 @@ type ReservationRow = Omit<Reservation, 'startMs' | 'endMs'> & {
   endAt: Date;
 };
 
+/** `locationIds` must not be empty. */
 export function selectReservations(
   {database, businessId}: BusinessScope,
-  {locationId, itemIds, releasedAfter, startedBy}: ReservationFilter,
+  locationIds: readonly string[],
+  {itemIds, releasedAfter, startedBy}: ReservationFilter,
 ): SelectQueryBuilder<Tables, 'reservations', ReservationRow> {
   let query = database
     .selectFrom('reservations')
@@ -37,7 +38,7 @@ export function selectReservations(
       'bufferMinutes',
     ])
     .where('businessId', '=', businessId)
-    .where('locationId', '=', locationId)
+    .where('locationId', 'in', locationIds)
     .where(
       sql<SqlBool>`(state = 'out' or end_at + interval buffer_minutes minute > ${releasedAfter})`,
     );
@@ -64,10 +65,33 @@ export function mapReservationRow(row: ReservationRow): Reservation {
 
 export async function findReservationsByItem(
   scope: BusinessScope,
+  filter: ReservationFilter & {locationId: string},
+): Promise<Map<string, Reservation[]>> {
+  const rows = await selectReservations(
+    scope,
+    [filter.locationId],
+    filter,
+  ).execute();
+  return groupBy(rows.map(mapReservationRow), ({itemId}) => itemId);
+}
+
+export async function findReservationsByLocation(
+  scope: BusinessScope,
+  locationIds: readonly string[],
   filter: ReservationFilter,
 ): Promise<Map<string, Reservation[]>> {
-  const rows = await selectReservations(scope, filter).execute();
-  return groupBy(rows.map(mapReservationRow), ({itemId}) => itemId);
+  if (locationIds.length === 0) {
+    return new Map();
+  }
+  const rows = await selectReservations(scope, locationIds, filter)
+    .select('locationId')
+    .execute();
+  return new Map(
+    [...groupBy(rows, row => row.locationId)].map(([locationId, group]) => [
+      locationId,
+      group.map(mapReservationRow),
+    ]),
+  );
 }
 
 export async function insertReservations(

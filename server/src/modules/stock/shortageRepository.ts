@@ -101,8 +101,7 @@ export async function findBookedItemStock(
   locationId: string,
   orderIds: readonly string[],
 ): Promise<ItemStock[]> {
-  const rows = await selectReservations(context, {
-    locationId,
+  const rows = await selectReservations(context, [locationId], {
     releasedAfter: context.getCurrentTime(),
   })
     .innerJoin(
