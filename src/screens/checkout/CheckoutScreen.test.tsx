@@ -9,7 +9,7 @@ import {
 } from '../../../domain/test/orderFixtures';
 import {BUSINESS, HARBOR_LOCATION, STAFF_USER} from '../../../test/fixtures';
 import {presentCounterOrder} from '../../../test/registerFixtures';
-import {renderScreen} from '../../../test/renderScreen';
+import {renderScreen, setWindowSize} from '../../../test/renderScreen';
 import {enterText, pressButton, pressControl} from '../../../test/userActions';
 import {CheckoutScreen} from './CheckoutScreen';
 import {DOUBLE_TAP_INTERVAL_MS} from './components/DoubleTapGuard';
@@ -55,6 +55,16 @@ describe('cash', () => {
 
     await pressControl('radio', 'Cash');
     await pressControl('tab', '$50.00');
+
+    expect(screen.getByLabelText('Change $30.00')).toBeOnTheScreen();
+  });
+
+  it('keeps the tendered amount when the window becomes narrow', async () => {
+    await renderCheckout(DRAFT);
+    await pressControl('radio', 'Cash');
+    await pressControl('tab', '$50.00');
+
+    await act(async () => setWindowSize('phone'));
 
     expect(screen.getByLabelText('Change $30.00')).toBeOnTheScreen();
   });

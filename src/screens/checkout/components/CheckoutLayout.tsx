@@ -47,40 +47,35 @@ export function CheckoutLayout({
 }: CheckoutLayoutProps): ReactElement {
   const {isWide} = useResponsive();
   const tenderStatuses = order.tenders.map(({status}) => status);
-  const controls = (
-    <DoubleTapGuard
-      contentKey={[stepKey, order.status, ...tenderStatuses].join()}>
-      {children}
-    </DoubleTapGuard>
-  );
-  if (!isWide) {
-    return (
-      <Screen isScrollable>
-        <Card>{heading}</Card>
-        {controls}
-        <Card>
-          <DueBack order={order} />
-          <OrderBreakdown order={order} />
-        </Card>
-      </Screen>
-    );
-  }
+  // One tree for both widths, so that rotating the device keeps the state of `children`.
   return (
     <Screen>
       <Row flex={1} gap="lg" align="stretch">
-        <Panel style={styles.orderPane}>
-          {heading}
-          <Divider />
-          <ScrollView style={styles.fill}>
-            <OrderBreakdown order={order} />
-          </ScrollView>
-          <DueBack order={order} />
-        </Panel>
+        {isWide && (
+          <Panel style={styles.orderPane}>
+            {heading}
+            <Divider />
+            <ScrollView style={styles.fill}>
+              <OrderBreakdown order={order} />
+            </ScrollView>
+            <DueBack order={order} />
+          </Panel>
+        )}
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={styles.controls}>
-          {controls}
+          {!isWide && <Card>{heading}</Card>}
+          <DoubleTapGuard
+            contentKey={[stepKey, order.status, ...tenderStatuses].join()}>
+            {children}
+          </DoubleTapGuard>
+          {!isWide && (
+            <Card>
+              <DueBack order={order} />
+              <OrderBreakdown order={order} />
+            </Card>
+          )}
         </ScrollView>
       </Row>
     </Screen>
@@ -90,5 +85,5 @@ export function CheckoutLayout({
 const styles = StyleSheet.create({
   orderPane: {width: '35%', minWidth: 360, padding: spacing.xl},
   fill: {flex: 1},
-  controls: {flexGrow: 1},
+  controls: {flexGrow: 1, gap: spacing.md},
 });
